@@ -1,0 +1,34 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant, paise, serialId } from '../columns';
+import { ownedByUser } from './users';
+
+/** The history of a service request, a complaint or a connection request. */
+export const timelineEntries = pgTable(
+  'timeline_entries',
+  {
+    id: serialId(),
+    subjectId: uuid().notNull(),
+    status: text().notNull(),
+    note: text(),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.subjectId)],
+);
+
+/** What a user is told in the app. It holds facts, and the app words them. */
+export const updates = pgTable(
+  'updates',
+  {
+    id: serialId(),
+    userId: ownedByUser(),
+    customerNo: text(),
+    kind: text({ enum: ['bill', 'payment', 'request', 'complaint'] }).notNull(),
+    subjectId: uuid().notNull(),
+    status: text().notNull(),
+    amount: paise(),
+    createdAt: instant().notNull(),
+    readAt: instant(),
+  },
+  (table) => [index().on(table.userId, table.id)],
+);

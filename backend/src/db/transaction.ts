@@ -1,0 +1,18 @@
+import pg from 'pg';
+
+import { databaseOn, type Db } from './connect';
+
+/** Runs `work` with a context bound to one transaction, joining the caller's if there is one. */
+export async function inTransaction<Ctx extends { db: Db }, Result>(
+  ctx: Ctx,
+  work: (tx: Ctx) => Promise<Result>,
+): Promise<Result> {
+  if (!(ctx.db.$client instanceof pg.Pool)) return work(ctx);
+  const connection = await ctx.db.$client.connect();
+  try {
+    const db = databaseOn(connection);
+    return await db.transaction(() => work({ ...ctx, db }));
+  } finally {
+    connection.release();
+  }
+}

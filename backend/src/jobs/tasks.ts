@@ -1,0 +1,18 @@
+import type { ServerContext } from '../context';
+import { deliver, deliveryJob } from '../services/messages';
+import type { Job } from '../services/queue';
+
+export interface Task {
+  name: string;
+  run(ctx: ServerContext, payload: unknown): Promise<unknown>;
+  /** A crontab pattern, in UTC. One server runs each turn, however many there are. */
+  schedule?: string;
+}
+
+const handle = <Payload>(
+  { name }: Job<Payload>,
+  run: (ctx: ServerContext, payload: Payload) => Promise<unknown>,
+): Task => ({ name, run });
+
+/** All the work that happens outside a request. */
+export const TASKS: Task[] = [handle(deliveryJob, deliver)];

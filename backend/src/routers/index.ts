@@ -1,0 +1,6 @@
+import { accountsRouter } from './accounts';
+import { authRouter } from './auth';
+import { healthRouter } from './health';
+import type { Router } from './support/mount';
+
+export const ROUTERS: Router[] = [healthRouter, authRouter, accountsRouter];

@@ -1,0 +1,23 @@
+import type { Context } from '../context';
+import { statement } from '../db/statement';
+
+/** Names a kind of background work and the payload that it takes. `jobs/tasks.ts` runs it. */
+export interface Job<Payload> {
+  name: string;
+  /** Call it inside the transaction that causes the job, so that both happen or neither. */
+  enqueue(ctx: Context, payload: Payload): Promise<void>;
+}
+
+const addJob = statement<[name: string, payload: string, attempts: number]>(
+  'select 1 from graphile_worker.add_job($1, $2::json, max_attempts => $3)',
+);
+
+/** A job that throws is tried again after ever longer waits: 12 attempts span about a day. */
+export function defineJob<Payload>(name: string, attempts = 12): Job<Payload> {
+  return {
+    name,
+    async enqueue(ctx, payload) {
+      await addJob(ctx, name, JSON.stringify(payload), attempts);
+    },
+  };
+}

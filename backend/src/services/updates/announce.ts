@@ -1,0 +1,28 @@
+import type { Paise } from '@neeljyot/domain/money';
+
+import type { Context } from '../../context';
+import type { updates } from '../../db/schema/tracking';
+import { statement } from '../../db/statement';
+import type { Standing } from '../accounts/access';
+
+export interface Announcement {
+  customerNo: string;
+  /** Who among the account's users is told. */
+  audience: Standing;
+  kind: (typeof updates.$inferInsert)['kind'];
+  subjectId: string;
+  status: string;
+  amount?: Paise;
+}
+
+const insertUpdates = statement<[announcements: string, now: Date]>(`
+  insert into updates (user_id, customer_no, kind, subject_id, status, amount, created_at)
+  select l.user_id, l.customer_no, kind, "subjectId", status, amount, $2
+  from json_to_recordset($1)
+    as news ("customerNo" text, audience text, kind text, "subjectId" uuid, status text, amount bigint)
+  join account_links l on l.customer_no = "customerNo" and (audience = 'member' or l.role = 'owner')`);
+
+/** Tells accounts' users of changes. Call it in the transaction that makes them. */
+export async function announce(tx: Context, announcements: readonly Announcement[]) {
+  await insertUpdates(tx, JSON.stringify(announcements), tx.clock.now());
+}
