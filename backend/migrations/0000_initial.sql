@@ -23,6 +23,15 @@ CREATE TABLE "accounts" (
 	"records_from" timestamp with time zone DEFAULT 'epoch' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "office_actions" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "office_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp with time zone NOT NULL,
+	"operator" text NOT NULL,
+	"action" text NOT NULL,
+	"outcome" text NOT NULL,
+	"detail" text
+);
+--> statement-breakpoint
 CREATE TABLE "bills" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"bill_no" text NOT NULL,

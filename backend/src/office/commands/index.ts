@@ -1,0 +1,13 @@
+import type { OfficeCommand } from '../command';
+import { IMPORTERS } from '../importers';
+import { REPORTS } from '../reports';
+import { exportCommand } from './export';
+import { importCommand } from './import';
+import { listCommand } from './list';
+
+export const COMMANDS: OfficeCommand[] = [
+  // In the order that --help shows them.
+  importCommand(IMPORTERS),
+  listCommand(REPORTS),
+  exportCommand(REPORTS),
+];

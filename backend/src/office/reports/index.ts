@@ -1,0 +1,7 @@
+import type { Report } from '../report';
+import { actionsReport } from './actions';
+
+export const REPORTS: Report[] = [
+  // In the order that --help shows them.
+  actionsReport,
+];

@@ -1,0 +1,100 @@
+import type { Cell } from './cell';
+import { simplified } from './cells';
+import type { Fault } from './faults';
+import { bestBy, type RawRow } from './files';
+
+/** Any number of columns headed `prefix:LABEL`, read into one list. */
+export interface LabelledAmounts {
+  prefix: string;
+  cell: Cell<number | null>;
+}
+
+export type Columns = Record<string, Cell<unknown> | LabelledAmounts>;
+
+/** One column of the file, and where its values go in a row. */
+export interface Field {
+  position: number;
+  name: string;
+  label?: string;
+  /** What messages call it. */
+  title: string;
+  cell: Cell<unknown>;
+}
+
+export interface Header {
+  line: number;
+  /** How many cells reach to its last heading. */
+  width: number;
+  fields: Field[];
+  ignored: string[];
+  faults: Fault[];
+}
+
+const ROWS_SEARCHED = 50;
+const LONGEST_HEADING = 100;
+
+/** What decoding leaves of bytes that are not UTF-8. */
+export const UNDECODED = /[\uFFFD\0]/;
+export const NOT_UTF8 = 'the text is not UTF-8. Save the file as "CSV UTF-8" or xlsx';
+
+function fieldsIn(cells: string[], columns: Columns): Field[] {
+  const wanted = Object.entries(columns);
+  return cells.flatMap((heading, position) => {
+    if (!heading || heading.length > LONGEST_HEADING) return [];
+    const [prefix = '', ...rest] = heading.split(':');
+    const label = rest.join(':').replace(/\s+/g, ' ').trim().normalize();
+    return wanted.flatMap(([name, column]): Field[] => {
+      if (!('prefix' in column))
+        return simplified(heading) === simplified(name)
+          ? [{ position, name, title: name, cell: column }]
+          : [];
+      if (!label || simplified(prefix) !== column.prefix) return [];
+      return [{ position, name, label, title: `${column.prefix}:${label}`, cell: column.cell }];
+    });
+  });
+}
+
+/** The most of these columns that any one of the top rows names. */
+export const headerFit = (columns: Columns) => (top: string[][]) =>
+  Math.max(0, ...top.slice(0, ROWS_SEARCHED).map((cells) => fieldsIn(cells, columns).length));
+
+function missingTitles(fields: Field[], columns: Columns): string[] {
+  return Object.entries(columns).flatMap(([name, column]) => {
+    if (fields.some((field) => field.name === name)) return [];
+    if ('prefix' in column) return [`${column.prefix}:LABEL`];
+    return column.optional ? [] : [name];
+  });
+}
+
+function faultsOf(fields: Field[], columns: Columns, top: RawRow[]): Omit<Fault, 'line'>[] {
+  const missing = missingTitles(fields, columns);
+  if (missing.length > 0 && top.some(({ cells }) => cells.some((cell) => cell.includes('\0'))))
+    return [{ cause: NOT_UTF8 }];
+  if (fields.length === 0)
+    return [{ cause: `there is no header row naming ${missing.join(', ')}` }];
+
+  const seen = new Set<string>();
+  const repeated = fields.filter(({ title }) => seen.size === seen.add(title.toLowerCase()).size);
+  return [
+    ...missing.map((column) => ({ column, cause: 'the header does not have this column' })),
+    ...repeated.map(({ title }) => ({ column: title, cause: 'the header has this column twice' })),
+  ];
+}
+
+/** The header is the row near the top that names most of the columns. What is above it is a title. */
+export function findHeader(rows: RawRow[], columns: Columns): Header {
+  const top = rows.slice(0, ROWS_SEARCHED);
+  const { line = 1, cells = [] } = bestBy(top, (row) => fieldsIn(row.cells, columns).length) ?? {};
+  const fields = fieldsIn(cells, columns);
+  const used = new Set(fields.map(({ position }) => position));
+  const headings = cells.map((heading) => heading.trim());
+  const undecoded = headings.some((heading) => UNDECODED.test(heading));
+  const faults = undecoded ? [{ cause: NOT_UTF8 }] : faultsOf(fields, columns, top);
+  return {
+    line,
+    fields,
+    width: headings.findLastIndex(Boolean) + 1,
+    ignored: headings.filter((heading, position) => heading && !used.has(position)),
+    faults: faults.map((fault) => ({ line, ...fault })),
+  };
+}
