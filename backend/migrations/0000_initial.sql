@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."receipt_serials" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "account_links" (
 	"user_id" uuid NOT NULL,
 	"customer_no" text NOT NULL,
@@ -127,6 +128,14 @@ CREATE TABLE "payments" (
 	"by_user_id" uuid,
 	"created_at" timestamp with time zone NOT NULL,
 	"paid_at" timestamp with time zone,
+	"payer_hash" text,
+	"language" text,
+	"page_url" text,
+	"failure" text,
+	"ask_at" timestamp with time zone,
+	"released_at" timestamp with time zone,
+	"refund" text,
+	"refund_started_at" timestamp with time zone,
 	CONSTRAINT "payments_reference_unique" UNIQUE("reference"),
 	CONSTRAINT "payments_provider_ref_unique" UNIQUE("provider_ref"),
 	CONSTRAINT "payments_receipt_no_unique" UNIQUE("receipt_no"),
@@ -224,6 +233,10 @@ CREATE INDEX "credits_customer_no_index" ON "credits" USING btree ("customer_no"
 CREATE INDEX "ledger_entries_customer_no_index" ON "ledger_entries" USING btree ("customer_no");--> statement-breakpoint
 CREATE INDEX "meter_changes_customer_no_index" ON "meter_changes" USING btree ("customer_no");--> statement-breakpoint
 CREATE INDEX "payments_customer_no_created_at_index" ON "payments" USING btree ("customer_no","created_at");--> statement-breakpoint
+CREATE INDEX "payments_open" ON "payments" USING btree ("customer_no") WHERE status in ('initiated', 'pending');--> statement-breakpoint
+CREATE INDEX "payments_ask_at_index" ON "payments" USING btree ("ask_at") WHERE ask_at is not null;--> statement-breakpoint
+CREATE INDEX "payments_service_request_id_index" ON "payments" USING btree ("service_request_id") WHERE service_request_id is not null;--> statement-breakpoint
+CREATE INDEX "payments_by_user_id_index" ON "payments" USING btree ("by_user_id") WHERE by_user_id is not null;--> statement-breakpoint
 CREATE INDEX "service_requests_customer_no_index" ON "service_requests" USING btree ("customer_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "service_requests_one_open" ON "service_requests" USING btree ("customer_no","type") WHERE status not in ('completed', 'cancelled');--> statement-breakpoint
 CREATE INDEX "timeline_entries_subject_id_index" ON "timeline_entries" USING btree ("subject_id");--> statement-breakpoint

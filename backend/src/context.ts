@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { Db } from './db/connect';
 import type { Mailer, SmsGateway } from './ports/messaging';
+import type { PaymentGateway } from './ports/payment-gateway';
 
 export interface Clock {
   now(): Date;
@@ -20,6 +21,7 @@ export interface Context {
 export interface ServerContext extends Context {
   mailer: Mailer;
   sms: SmsGateway;
+  gateway: PaymentGateway;
   secret: string;
   publicUrl: string;
   log: Logger;

@@ -1,3 +1,4 @@
+import { hyperswitch } from './adapters/hyperswitch';
 import { kannelSms } from './adapters/kannel-sms';
 import { smtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './context';
@@ -27,6 +28,11 @@ async function main() {
       url: settings.SMS_URL,
       entityId: settings.SMS_DLT_ENTITY_ID,
       templateIds: settings.SMS_DLT_TEMPLATE_IDS,
+    }),
+    gateway: hyperswitch({
+      url: settings.PAYMENTS_URL,
+      apiKey: settings.PAYMENTS_API_KEY,
+      webhookSecret: settings.PAYMENTS_WEBHOOK_SECRET,
     }),
   };
 

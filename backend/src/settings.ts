@@ -10,6 +10,9 @@ const encryptedUrl = z
     'must use https, unless it is on this machine',
   );
 
+/** An address that paths are added to. */
+const baseUrl = encryptedUrl.transform((url) => url.replace(/\/$/, ''));
+
 const jsonOf = <Schema extends z.ZodType>(schema: Schema) =>
   z.preprocess((text: string, check) => {
     try {
@@ -24,13 +27,16 @@ export const databaseSettings = z.object({ DATABASE_URL: z.string().regex(/^post
 export const serverSettings = databaseSettings.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  PUBLIC_URL: encryptedUrl,
+  PUBLIC_URL: baseUrl,
   APP_SECRET: z.string().min(32, 'must be at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   SMS_URL: encryptedUrl,
   SMS_DLT_ENTITY_ID: z.string().optional(),
   SMS_DLT_TEMPLATE_IDS: jsonOf(z.record(z.string(), z.string())).default({}),
+  PAYMENTS_URL: baseUrl,
+  PAYMENTS_API_KEY: z.string(),
+  PAYMENTS_WEBHOOK_SECRET: z.string(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -5,10 +5,13 @@ import { migrate } from '@neeljyot/backend/db/migrate';
 import { TASKS } from '@neeljyot/backend/jobs/tasks';
 import { drainQueue } from '@neeljyot/backend/jobs/worker';
 import { createLog } from '@neeljyot/backend/log';
+import { fastify } from 'fastify';
 
 import { buildBrowserApi } from '../../dev/server/api';
 import { dropDatabase, ensureDatabase } from '../../dev/server/database';
+import { DevGateway } from '../../dev/server/gateway';
 import { Outbox } from '../../dev/server/outbox';
+import { paymentPage } from '../../dev/server/payment-page';
 import { TestClock } from './clock';
 import { httpClient } from './http';
 
@@ -21,12 +24,14 @@ export async function startBackend() {
 
   const clock = new TestClock();
   const outbox = new Outbox();
+  const gateway = new DevGateway({ apiUrl: '', pagesUrl: '' });
   const logLines: string[] = [];
   const ctx = {
     db,
     clock,
     mailer: outbox,
     sms: outbox,
+    gateway,
     secret: randomBytes(32).toString('hex'),
     publicUrl: '',
     log: createLog('warn', { write: (line) => logLines.push(line) }),
@@ -34,6 +39,9 @@ export async function startBackend() {
   const app = await buildBrowserApi(ctx);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   ctx.publicUrl = url;
+  const gatewayPages = fastify({ forceCloseConnections: true }).register(paymentPage(gateway));
+  gateway.addresses.pagesUrl = await gatewayPages.listen({ host: '127.0.0.1', port: 0 });
+  gateway.addresses.apiUrl = url;
 
   return {
     url,
@@ -42,6 +50,7 @@ export async function startBackend() {
     ctx,
     clock,
     outbox,
+    gateway,
     logLines,
     visitor: httpClient(url),
     query: async (text: string, values?: unknown[]) => (await pool.query(text, values)).rows,
@@ -50,7 +59,7 @@ export async function startBackend() {
     runScheduled: (name: string) => TASKS.find((task) => task.name === name).run(ctx, {}),
     async stop() {
       app.server.closeAllConnections();
-      await app.close();
+      await Promise.all([app.close(), gatewayPages.close()]);
       await pool.end();
       await dropDatabase(databaseName);
     },

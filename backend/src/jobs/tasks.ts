@@ -1,5 +1,7 @@
 import type { ServerContext } from '../context';
 import { deliver, deliveryJob } from '../services/messages';
+import { sweepPayments } from '../services/payments/follow-up';
+import { refundJob, sendRefund } from '../services/payments/refunds';
 import type { Job } from '../services/queue';
 
 export interface Task {
@@ -15,4 +17,8 @@ const handle = <Payload>(
 ): Task => ({ name, run });
 
 /** All the work that happens outside a request. */
-export const TASKS: Task[] = [handle(deliveryJob, deliver)];
+export const TASKS: Task[] = [
+  handle(deliveryJob, deliver),
+  handle(refundJob, sendRefund),
+  { name: 'sweep_payments', run: sweepPayments, schedule: '* * * * *' },
+];

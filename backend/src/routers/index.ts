@@ -1,6 +1,14 @@
 import { accountsRouter } from './accounts';
 import { authRouter } from './auth';
 import { healthRouter } from './health';
+import { paymentReturnRouter } from './payment-return';
+import { paymentsRouter } from './payments';
 import type { Router } from './support/mount';
 
-export const ROUTERS: Router[] = [healthRouter, authRouter, accountsRouter];
+export const ROUTERS: Router[] = [
+  healthRouter,
+  authRouter,
+  accountsRouter,
+  paymentsRouter,
+  paymentReturnRouter,
+];

@@ -1,0 +1,75 @@
+import { hash } from 'node:crypto';
+
+import { byId, language } from '@neeljyot/domain/contracts/fields';
+import type * as z from 'zod';
+
+import type { Router } from './support/mount';
+
+// Where the provider's page sends the payer. Arriving here proves nothing, so the page claims no
+// result and reads no data: it only leads back to the app, which asks.
+
+const WORDS = {
+  name: { en: 'Neeljyot', gu: 'નીલજ્યોત', hi: 'नीलज्योत' },
+  heading: {
+    en: 'See your result in the app',
+    gu: 'પરિણામ ઍપમાં જુઓ',
+    hi: 'नतीजा ऐप में देखें',
+  },
+  body: {
+    en: 'If money left your bank account, it will be credited, even if you close this page.',
+    gu: 'જો તમારા બેંક ખાતામાંથી પૈસા કપાયા હશે, તો આ પેજ બંધ કરશો તો પણ તે જમા થશે.',
+    hi: 'अगर आपके बैंक खाते से पैसे कटे हैं, तो यह पेज बंद करने पर भी वे जमा हो जाएँगे।',
+  },
+  button: { en: 'Back to Neeljyot', gu: 'નીલજ્યોત પર પાછા જાઓ', hi: 'नीलज्योत पर वापस जाएँ' },
+};
+
+const STYLE = `
+  body { margin: 0; min-height: 100dvh; display: grid; place-items: center; background: #f6f7f9;
+    color: #0f172a; font: 1.0625rem/1.6 system-ui, sans-serif; text-align: center }
+  main { max-width: 20rem; margin: 16px; padding: 32px 24px; background: #fff;
+    border: 1px solid #e2e8f0; border-radius: 12px }
+  header { color: #086f91; font-size: 1.25rem; font-weight: 800 }
+  h1 { margin: 16px 0 8px; font-size: 1.5rem; line-height: 1.5 }
+  p { margin: 0 0 24px; color: #475569 }
+  a { display: block; padding: 14px; border-radius: 10px; background: #0a7ea4; color: #fff;
+    font-weight: 700; text-decoration: none }
+  a:active { background: #064e66 }`;
+
+const SCRIPT = `
+  if (window.opener) window.close();
+  else location.replace(document.querySelector('a').href);`;
+
+const params = byId.extend({ language });
+type Params = z.output<typeof params>;
+
+const page = ({ id, language }: Params) => `<!doctype html>
+<html lang="${language}">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${WORDS.name[language]}</title>
+<style>${STYLE}</style>
+<main>
+  <header>${WORDS.name[language]}</header>
+  <h1>${WORDS.heading[language]}</h1>
+  <p>${WORDS.body[language]}</p>
+  <a href="neeljyot://payments/${id}">${WORDS.button[language]}</a>
+</main>
+<script>${SCRIPT}</script>
+</html>`;
+
+const only = (source: string) => [`'sha256-${hash('sha256', source, 'base64')}'`];
+
+const helmet = {
+  // Helmet's own policy would cut a pop-up off from its opener, and it could not close itself.
+  crossOriginOpenerPolicy: { policy: 'unsafe-none' as const },
+  contentSecurityPolicy: { directives: { scriptSrc: only(SCRIPT), styleSrc: only(STYLE) } },
+};
+
+export const paymentReturnRouter: Router = ({ app }) => {
+  const schema = { summary: 'A page that leads the payer back to the app', params };
+  app.get<{ Params: Params }>(
+    '/payments/:id/return/:language',
+    { schema, helmet },
+    (request, reply) => reply.type('text/html; charset=utf-8').send(page(request.params)),
+  );
+};
