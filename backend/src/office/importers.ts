@@ -1,7 +1,13 @@
+import { accountsImport } from '../services/imports/accounts';
+import { billsImport } from '../services/imports/bills';
 import type { Importer } from '../services/imports/importer';
+import { paymentsImport } from '../services/imports/payments';
 import { ratesImport } from '../services/imports/rates';
 
 export const IMPORTERS: Importer[] = [
   // In the order that a new utility loads them.
   ratesImport,
+  accountsImport,
+  billsImport,
+  paymentsImport,
 ];

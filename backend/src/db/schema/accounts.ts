@@ -16,6 +16,8 @@ export const accounts = pgTable('accounts', {
   /** What the accounts file last said. Repeating it must not undo a change made in the app. */
   importedMobile: text(),
   importedEmail: text(),
+  /** What earlier files said before it was changed here. No file brings one of these back. */
+  replacedContacts: text().array().notNull().default([]),
   cycleMonths: integer().notNull(),
   /** The meter as the accounts file gave it. It counts only until the first bill or meter change. */
   seedReading: integer().notNull(),

@@ -4,10 +4,12 @@ import { REPORTS } from '../reports';
 import { exportCommand } from './export';
 import { importCommand } from './import';
 import { listCommand } from './list';
+import { verifyCommand } from './verify';
 
 export const COMMANDS: OfficeCommand[] = [
   // In the order that --help shows them.
   importCommand(IMPORTERS),
   listCommand(REPORTS),
   exportCommand(REPORTS),
+  verifyCommand,
 ];

@@ -20,7 +20,9 @@ import {
   type Span,
 } from './staging';
 
-export interface Batch<Row> extends Span {
+export type RowFault = (column: string, cause: string) => void;
+
+interface Batch<Row> extends Span {
   rows: () => Promise<Row[]>;
 }
 
@@ -31,11 +33,7 @@ interface TableKind<Shape extends Columns, Name = keyof Shape & string> {
   /** Rows that share these must be alike in all else, and count once. */
   key: Name[];
   /** Rules within one row. It may also complete the row. */
-  checkRow?: (
-    row: RowOf<Shape>,
-    fault: (column: string, cause: string) => void,
-    today: IsoDate,
-  ) => void;
+  checkRow?: (row: RowOf<Shape>, fault: RowFault, today: IsoDate) => void;
   /** Queries over `staged`, whose columns are in snake case, for each fault's line, column and cause. */
   checkSql?: string[];
   /** Checks against the database that are easier said in code. It must write nothing. */

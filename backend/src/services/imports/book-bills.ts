@@ -1,0 +1,121 @@
+import { billStatus } from '@neeljyot/domain/bills';
+
+import type { Context } from '../../context';
+import type { BillRow } from '../../db/schema/bills';
+import { statement } from '../../db/statement';
+import { withAccountsLocked } from '../accounts/lock';
+import { BILL_IS_VISIBLE } from '../accounts/sql';
+import { raiseException } from '../exceptions';
+import { postBills, reverseBill } from '../ledger/posting';
+import { announce } from '../updates/announce';
+import type { Summary } from './importer';
+import type { Span } from './staging';
+
+export const BILL_OVERLAP = 'bill_overlap';
+
+const accountsWithNewBills = statement<unknown[], { customerNo: string }>(`
+  select distinct customer_no as "customerNo" from staged s
+  where customer_no between $1 and $2 and not exists (select from bills where bill_no = s.bill_no)`);
+
+interface Overlap {
+  line: number;
+  billNo: string;
+  customerNo: string;
+  selfId: string;
+  selfNo: string;
+  covers: boolean;
+}
+
+// A period may start on the day that a self bill ended, if it starts from that bill's reading.
+const overlapsWithSelfBills = statement<unknown[], Overlap>(`
+  select s.line, s.bill_no as "billNo", s.customer_no as "customerNo",
+    b.id as "selfId", b.bill_no as "selfNo",
+    s.period_from <= b.period_from and b.period_to <= s.period_to as covers
+  from staged s join bills b using (customer_no)
+  where s.customer_no between $1 and $2 and b.customer_no between $1 and $2
+    and b.source = 'self' and b.voided_at is null
+    and s.period_from <= b.period_to and b.period_from <= s.period_to
+    and not (s.period_from = b.period_to and s.open_reading = b.close_reading and b.scm > 0)
+    and not exists (select from bills where bill_no = s.bill_no)
+  order by s.scm desc`);
+
+const insertBills = statement<unknown[], Pick<BillRow, 'id' | 'billNo'>>(`
+  insert into bills (
+    bill_no, customer_no, period_from, period_to, issued_on, due_date,
+    open_reading, close_reading, scm, lines, total, source, created_at)
+  select bill_no, customer_no, period_from, period_to, issued_on, due_date,
+    open_reading, close_reading, scm, lines, total, 'system', $4
+  from staged s
+  where customer_no between $1 and $2 and bill_no <> all ($3)
+    and not exists (select from bills where bill_no = s.bill_no)
+  returning id, bill_no as "billNo"`);
+
+const closeOverlaps = statement<unknown[]>(`
+  update exceptions set resolved_at = $3
+  where kind = '${BILL_OVERLAP}' and resolved_at is null and customer_no between $1 and $2
+    and exists (select from bills where bill_no = subject)`);
+
+const billsWithReaders = statement<
+  [ids: string[]],
+  Pick<BillRow, 'id' | 'customerNo' | 'total' | 'paid'>
+>(`
+  select b.id, customer_no as "customerNo", b.total, b.paid
+  from bills b join accounts a using (customer_no)
+  where b.id = any($1) and ${BILL_IS_VISIBLE}
+    and exists (select from account_links l where l.customer_no = b.customer_no)
+  order by b.issued_on`);
+
+/** Answers the numbers of the bills that must wait for the office. */
+async function holdBack(tx: Context, overlaps: Overlap[], summary: Summary): Promise<string[]> {
+  const held = new Map(overlaps.filter(({ covers }) => !covers).map((bill) => [bill.billNo, bill]));
+  for (const { line, billNo, customerNo, selfNo } of held.values()) {
+    const detail = `bill ${billNo} overlaps self bill ${selfNo} only in part, so it was not booked`;
+    await raiseException(tx, { kind: BILL_OVERLAP, subject: billNo, customerNo, detail });
+    summary.note(`line ${line}: ${detail}`);
+  }
+  return [...held.keys()];
+}
+
+async function announceBills(tx: Context, ids: string[]) {
+  const bills = await billsWithReaders(tx, ids);
+  await announce(
+    tx,
+    bills.map((bill) => ({
+      customerNo: bill.customerNo,
+      audience: 'member',
+      kind: 'bill',
+      subjectId: bill.id,
+      status: billStatus(bill),
+      amount: bill.total,
+    })),
+  );
+}
+
+/** Books one batch of checked bills. Those that are known already are passed over. */
+export async function bookBills(ctx: Context, { first, last, size }: Span, summary: Summary) {
+  summary.count('added', 0);
+  const customerNos = (await accountsWithNewBills(ctx, first, last)).map((row) => row.customerNo);
+  if (customerNos.length === 0) return summary.count('unchanged', size);
+
+  await withAccountsLocked(ctx, customerNos, async (tx) => {
+    const now = tx.clock.now();
+    const overlaps = await overlapsWithSelfBills(tx, first, last);
+    const held = await holdBack(tx, overlaps, summary);
+    const added = await insertBills(tx, first, last, held, now);
+    const ids = added.map(({ id }) => id);
+    await postBills(tx, ids);
+
+    for (const { line, billNo, selfId, selfNo } of overlaps) {
+      const replacement = added.find((bill) => bill.billNo === billNo);
+      if (!replacement) continue;
+      await reverseBill(tx, selfId, replacement.id);
+      summary.note(`line ${line}: bill ${billNo} replaces self bill ${selfNo}`);
+    }
+    await closeOverlaps(tx, first, last, now);
+    await announceBills(tx, ids);
+
+    summary.count('added', added.length);
+    summary.count('unchanged', size - added.length - held.length);
+    if (held.length > 0) summary.count('on the exception list', held.length);
+  });
+}
