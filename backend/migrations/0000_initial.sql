@@ -17,6 +17,7 @@ CREATE TABLE "accounts" (
 	"email" text,
 	"imported_mobile" text,
 	"imported_email" text,
+	"replaced_contacts" text[] DEFAULT '{}' NOT NULL,
 	"cycle_months" integer NOT NULL,
 	"seed_reading" integer NOT NULL,
 	"seed_reading_on" date,
