@@ -6,7 +6,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', office: 'src/office/main.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',
