@@ -92,9 +92,11 @@ export function hyperswitch({ url, apiKey, webhookSecret }: HyperswitchSettings)
     throw new HyperswitchError(response.status, data?.error.code);
   }
 
+  // Without `force_sync` Hyperswitch answers from its own records, and does not ask the bank.
   const getPayment = (id: string, signal: AbortSignal) =>
     call(`/payments/${id}?force_sync=true`, signal);
-  const getRefund = (id: string, signal: AbortSignal) => call(`/refunds/${id}`, signal);
+  const getRefund = (id: string, signal: AbortSignal) =>
+    call(`/refunds/${id}?force_sync=true`, signal);
 
   return {
     async create({ providerRef, amount, description, returnUrl, life }, signal) {

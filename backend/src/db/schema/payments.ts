@@ -46,6 +46,7 @@ export const payments = pgTable(
   },
   (table) => [
     index().on(table.customerNo, table.createdAt),
+    index('payments_by_time').on(sql`coalesce(paid_at, created_at)`),
     index('payments_open')
       .on(table.customerNo)
       .where(sql`status in ('initiated', 'pending')`),

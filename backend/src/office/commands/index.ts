@@ -1,9 +1,11 @@
 import type { OfficeCommand } from '../command';
 import { IMPORTERS } from '../importers';
 import { REPORTS } from '../reports';
+import { exceptionsCommand } from './exceptions';
 import { exportCommand } from './export';
 import { importCommand } from './import';
 import { listCommand } from './list';
+import { reconcileCommand } from './reconcile';
 import { verifyCommand } from './verify';
 
 export const COMMANDS: OfficeCommand[] = [
@@ -12,4 +14,6 @@ export const COMMANDS: OfficeCommand[] = [
   listCommand(REPORTS),
   exportCommand(REPORTS),
   verifyCommand,
+  exceptionsCommand,
+  reconcileCommand,
 ];

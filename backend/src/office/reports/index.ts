@@ -1,7 +1,9 @@
 import type { Report } from '../report';
 import { actionsReport } from './actions';
+import { paymentsReport } from './payments';
 
 export const REPORTS: Report[] = [
   // In the order that --help shows them.
+  paymentsReport,
   actionsReport,
 ];

@@ -20,6 +20,8 @@ export const attemptById = attemptsWhere('id = $1 and provider_ref is not null')
 
 export const attemptByProviderRef = attemptsWhere('provider_ref = $1');
 
+export const attemptByReference = attemptsWhere('reference = $1 and provider_ref is not null');
+
 export const pendingAttempts = attemptsWhere(
   `customer_no = $1 and status = 'pending' order by created_at`,
 );

@@ -28,12 +28,15 @@ const markPaid = statement<
   ) as "to"`);
 
 const move = statement<[id: string, from: string, to: string, failure: string | null]>(`
-  update payments set status = $3, failure = $4 where id = $1 and status = $2 returning 1`);
+  update payments set status = $3, failure = $4
+  where id = $1 and status = $2 and released_at is null returning 1`);
 
 function tellAccount(tx: Context, attempt: Attempt, status: Verdict['status']) {
-  const { id: subjectId, customerNo, amount } = attempt;
+  const { id: subjectId, customerNo, amount, createdAt } = attempt;
   const audience = attempt.serviceRequestId ? 'owner' : 'member';
-  return announce(tx, [{ customerNo, audience, kind: 'payment', subjectId, status, amount }]);
+  return announce(tx, [
+    { customerNo, audience, kind: 'payment', subjectId, status, amount, createdAt },
+  ]);
 }
 
 /** Money that arrived is always booked, whatever the payment's status was, and only once. */

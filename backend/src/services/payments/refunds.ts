@@ -1,12 +1,12 @@
 import { SECOND } from '@neeljyot/domain/dates';
 import { formatMoney } from '@neeljyot/domain/money';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, notInArray } from 'drizzle-orm';
 
 import type { Context, ServerContext } from '../../context';
 import { payments, type PaymentRow } from '../../db/schema/payments';
 import type { RefundStatus } from '../../ports/payment-gateway';
 import { withAccountsLocked } from '../accounts/lock';
-import { raiseException } from '../exceptions';
+import { raiseException, resolveException } from '../exceptions';
 import { defineJob } from '../queue';
 import { addTimelineEntry } from '../tracking/timeline';
 import { announce } from '../updates/announce';
@@ -20,11 +20,11 @@ const PATIENCE = 15 * SECOND;
 export const refundJob = defineJob<{ paymentId: string }>('refund_payment');
 
 async function tellOwner(tx: Context, fee: PaymentRow, status: string) {
-  const { serviceRequestId: subjectId, customerNo, amount } = fee;
+  const { serviceRequestId: subjectId, customerNo, amount, createdAt } = fee;
   if (!subjectId) throw new Error('Only a service fee can be refunded');
   await addTimelineEntry(tx, { subjectId, status });
   await announce(tx, [
-    { customerNo, audience: 'owner', kind: 'request', subjectId, status, amount },
+    { customerNo, audience: 'owner', kind: 'request', subjectId, status, amount, createdAt },
   ]);
 }
 
@@ -59,14 +59,20 @@ function tellOffice(ctx: Context, attempt: Attempt, kind: string, trouble: strin
   return raiseException(ctx, { kind, subject, customerNo, detail });
 }
 
-async function endRefund(tx: Context, attempt: Attempt, refund: Exclude<RefundStatus, 'pending'>) {
+/** Under the account's lock. A refund that was made stays made. */
+export async function endRefund(
+  tx: Context,
+  attempt: Attempt,
+  refund: Exclude<RefundStatus, 'pending'>,
+) {
   const [fee] = await tx.db
     .update(payments)
     .set({ refund, askAt: null })
-    .where(and(eq(payments.id, attempt.id), eq(payments.refund, 'pending')))
+    .where(and(eq(payments.id, attempt.id), notInArray(payments.refund, [refund, 'refunded'])))
     .returning();
   if (!fee) return;
   await tellOwner(tx, fee, refund === 'failed' ? 'refund_failed' : 'refunded');
+  await resolveException(tx, { kind: 'long_refund', subject: attempt.reference });
   if (refund === 'failed') await tellOffice(tx, attempt, 'refund_failed', 'failed at the provider');
 }
 

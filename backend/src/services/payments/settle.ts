@@ -2,10 +2,10 @@ import { SECOND } from '@neeljyot/domain/dates';
 
 import type { ServerContext } from '../../context';
 import { withAccountsLocked } from '../accounts/lock';
-import { raiseException } from '../exceptions';
+import { raiseException, resolveException } from '../exceptions';
 import { attemptById, openAttempts, type Attempt } from './attempts';
 import { recordSetback, recordSuccess } from './record';
-import { doubtAbout, judge, type Answer } from './verdict';
+import { doubtAbout, isLate, judge, type Answer } from './verdict';
 
 /** With the wait for a new payment page, this fits in the ten seconds that the app allows. */
 const PATIENCE = 3 * SECOND;
@@ -27,20 +27,22 @@ async function ask(ctx: ServerContext, providerRef: string, patience: number): P
  */
 export async function settle(ctx: ServerContext, attempt: Attempt, patience = PATIENCE) {
   if (attempt.status === 'success') return true;
-  const { customerNo, reference } = attempt;
+  const { customerNo, reference: subject } = attempt;
   const answer = await ask(ctx, attempt.providerRef, patience);
   const now = ctx.clock.now();
 
   const doubt = doubtAbout(attempt, answer, now);
-  if (doubt) await raiseException(ctx, { ...doubt, subject: reference, customerNo });
+  if (doubt) await raiseException(ctx, { ...doubt, subject, customerNo });
 
   const verdict = judge(attempt, answer, now);
   if (verdict.status !== attempt.status || verdict.failure !== attempt.failure) {
-    await withAccountsLocked(ctx, [customerNo], (tx) =>
-      verdict.status === 'success'
-        ? recordSuccess(tx, attempt)
-        : recordSetback(tx, attempt, verdict),
-    );
+    await withAccountsLocked(ctx, [customerNo], async (tx) => {
+      if (verdict.status === 'success') await recordSuccess(tx, attempt);
+      else await recordSetback(tx, attempt, verdict);
+      if (attempt.status === 'pending' && isLate(attempt, now)) {
+        await resolveException(tx, { kind: 'long_pending', subject });
+      }
+    });
   }
   return answer.state !== 'no_answer';
 }

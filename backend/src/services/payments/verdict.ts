@@ -20,16 +20,21 @@ const SUCCESS: Verdict = { status: 'success', failure: null };
 const PENDING: Verdict = { status: 'pending', failure: null };
 const failed = (failure: Attempt['failure']): Verdict => ({ status: 'failed', failure });
 
-export const ageOf = ({ createdAt }: Pick<Attempt, 'createdAt'>, now: Date) =>
-  now.getTime() - createdAt.getTime();
+const ageOf = ({ createdAt }: Attempt, now: Date) => now.getTime() - createdAt.getTime();
+
+export const isLate = (attempt: Attempt, now: Date) => ageOf(attempt, now) >= LONGEST_WAIT_ON_BANK;
 
 const isAsOrdered = (attempt: Attempt, { amount, currency }: ProviderPayment) =>
   amount === attempt.amount && currency === 'INR';
 
+/** The provider once told us of this payment, and now denies knowing it. */
+const isLost = (attempt: Attempt, answer: Answer) =>
+  answer.state === 'unheard_of' && attempt.status === 'pending';
+
 /** Where an unsettled payment stands now. That is where it stood, unless the answer says more. */
 export function judge(attempt: Attempt, answer: Answer, now: Date): Verdict {
   if (answer.state === 'succeeded' && isAsOrdered(attempt, answer)) return SUCCESS;
-  if (attempt.releasedAt) return attempt;
+  if (attempt.releasedAt !== null || isLost(attempt, answer)) return attempt;
 
   const age = ageOf(attempt, now);
   const waitingOnPayer = age < LONGEST_WAIT_ON_PAYER ? PENDING : failed('unconfirmed');
@@ -43,7 +48,7 @@ export function judge(attempt: Attempt, answer: Answer, now: Date): Verdict {
     case 'awaiting_payer':
       return waitingOnPayer;
     case 'failed':
-      return failed(attempt.failure ?? 'declined');
+      return attempt.failure === 'expired' ? attempt : failed('declined');
     // Money may have left the payer, so they must not be invited to pay again.
     case 'processing':
     case 'succeeded':
@@ -62,8 +67,10 @@ export function doubtAbout(attempt: Attempt, answer: Answer, now: Date) {
   if (answer.state === 'unrecognised') {
     return { kind: 'unknown_status', detail: `The provider reports ${answer.providerStatus}.` };
   }
-  const isLate = ageOf(attempt, now) >= LONGEST_WAIT_ON_BANK;
-  if (isLate && judge(attempt, answer, now).status === 'pending') {
+  if (isLost(attempt, answer)) {
+    return { kind: 'unknown_status', detail: 'The provider no longer knows this payment.' };
+  }
+  if (isLate(attempt, now) && judge(attempt, answer, now).status === 'pending') {
     const detail = `${formatMoney(attempt.amount)} has been pending for more than a day.`;
     return { kind: 'long_pending', detail };
   }

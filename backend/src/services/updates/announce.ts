@@ -13,14 +13,19 @@ export interface Announcement {
   subjectId: string;
   status: string;
   amount?: Paise;
+  /** When the subject was made. News of one from before the last sale is kept from new owners. */
+  createdAt?: Date;
 }
 
 const insertUpdates = statement<[announcements: string, now: Date]>(`
   insert into updates (user_id, customer_no, kind, subject_id, status, amount, created_at)
   select l.user_id, l.customer_no, kind, "subjectId", status, amount, $2
   from json_to_recordset($1)
-    as news ("customerNo" text, audience text, kind text, "subjectId" uuid, status text, amount bigint)
-  join account_links l on l.customer_no = "customerNo" and (audience = 'member' or l.role = 'owner')`);
+    as news ("customerNo" text, audience text, kind text, "subjectId" uuid, status text, amount bigint,
+      "createdAt" timestamptz)
+  join account_links l on l.customer_no = "customerNo" and (audience = 'member' or l.role = 'owner')
+  where "createdAt" is null
+    or "createdAt" >= (select records_from from accounts where customer_no = l.customer_no)`);
 
 /** Tells accounts' users of changes. Call it in the transaction that makes them. */
 export async function announce(tx: Context, announcements: readonly Announcement[]) {
