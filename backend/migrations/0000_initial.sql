@@ -234,6 +234,7 @@ CREATE INDEX "credits_customer_no_index" ON "credits" USING btree ("customer_no"
 CREATE INDEX "ledger_entries_customer_no_index" ON "ledger_entries" USING btree ("customer_no");--> statement-breakpoint
 CREATE INDEX "meter_changes_customer_no_index" ON "meter_changes" USING btree ("customer_no");--> statement-breakpoint
 CREATE INDEX "payments_customer_no_created_at_index" ON "payments" USING btree ("customer_no","created_at");--> statement-breakpoint
+CREATE INDEX "payments_by_time" ON "payments" USING btree (coalesce(paid_at, created_at));--> statement-breakpoint
 CREATE INDEX "payments_open" ON "payments" USING btree ("customer_no") WHERE status in ('initiated', 'pending');--> statement-breakpoint
 CREATE INDEX "payments_ask_at_index" ON "payments" USING btree ("ask_at") WHERE ask_at is not null;--> statement-breakpoint
 CREATE INDEX "payments_service_request_id_index" ON "payments" USING btree ("service_request_id") WHERE service_request_id is not null;--> statement-breakpoint

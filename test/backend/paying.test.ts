@@ -2,21 +2,15 @@ import { MINUTE } from '@neeljyot/domain/dates';
 import { expect, test } from 'vitest';
 
 import * as given from '../support/given';
-import { pay, setOutcome, startPayment } from '../support/paying';
+import { givenUnpaidBill, pay, setOutcome, startPayment } from '../support/paying';
 import { useBackend } from './use-backend';
 
 const backend = useBackend();
 
-async function household() {
-  const { account, bill, owner } = await given.givenHousehold(backend);
-  const order = { customerNo: account.customerNo, billId: bill.id, amount: 1617 };
-  return { account, bill, owner, order };
-}
-
 const overview = async (user) => (await user.get('/accounts')).body[0];
 
 test('a bill is paid on the payment page, which leads back to the app', async () => {
-  const { account, bill, owner, order } = await household();
+  const { account, bill, owner, order } = await givenUnpaidBill(backend);
   const inGujarati = owner.withHeaders({ 'accept-language': 'gu' });
   const { id, redirectUrl } = (await inGujarati.post('/payments', order)).body;
   expect(await (await fetch(redirectUrl)).text()).toContain('₹1,617.00');
@@ -46,7 +40,7 @@ test('a bill is paid on the payment page, which leads back to the app', async ()
 });
 
 test('a guest pays in part, then in advance, and gets the receipts by e-mail', async () => {
-  const { account, order } = await household();
+  const { account, order } = await givenUnpaidBill(backend);
   const guest = await given.givenUser(backend, 'meera@example.com');
   await given.givenLink(backend, guest, account, 'guest');
 
@@ -64,7 +58,7 @@ test('a guest pays in part, then in advance, and gets the receipts by e-mail', a
 });
 
 test('an amount is above zero, in whole paise, and at most ten times the dues', async () => {
-  const { owner, order } = await household();
+  const { owner, order } = await givenUnpaidBill(backend);
   for (const amount of [0, -5, 10.001, '1617', 1e30]) {
     const { status, body } = await owner.post('/payments', { ...order, amount });
     expect([status, body.field]).toEqual([400, 'amount']);
@@ -81,7 +75,7 @@ test('an amount is above zero, in whole paise, and at most ten times the dues', 
 });
 
 test('a stale screen is told that someone else has paid, even before any notice', async () => {
-  const { owner, order } = await household();
+  const { owner, order } = await givenUnpaidBill(backend);
   const theirs = await startPayment(backend.visitor, { ...order, amount: 1000 });
   await setOutcome(backend, theirs, 'succeeded');
 
@@ -92,7 +86,7 @@ test('a stale screen is told that someone else has paid, even before any notice'
 });
 
 test('a page closed without paying blocks nobody, and resumes for its payer alone', async () => {
-  const { account, owner, order } = await household();
+  const { account, owner, order } = await givenUnpaidBill(backend);
   const guest = await given.givenGuest(backend, account);
   const first = (await owner.post('/payments', order)).body;
 
@@ -112,7 +106,7 @@ test('a page closed without paying blocks nobody, and resumes for its payer alon
 });
 
 test('a pending payment blocks every bill that it would reach, and no other', async () => {
-  const { account, owner, order } = await household();
+  const { account, owner, order } = await givenUnpaidBill(backend);
   const oldest = await given.givenBill(backend, account, { total: 50_000, issuedOn: '2026-09-03' });
   const middle = await given.givenBill(backend, account, { total: 60_000, issuedOn: '2026-11-03' });
   const pending = await pay(backend, owner, { ...order, amount: 1700 }, 'processing');
@@ -139,7 +133,7 @@ test('a pending payment blocks every bill that it would reach, and no other', as
 });
 
 test('a repeated key answers with its payment, also after that has ended', async () => {
-  const { owner, order } = await household();
+  const { owner, order } = await givenUnpaidBill(backend);
   const keyed = owner.withHeaders({ 'idempotency-key': 'one-intent' });
   const { id } = await pay(backend, keyed, order);
 
@@ -151,7 +145,7 @@ test('a repeated key answers with its payment, also after that has ended', async
 });
 
 test('a payment made in the app is closed to strangers and visitors', async () => {
-  const { owner, order } = await household();
+  const { owner, order } = await givenUnpaidBill(backend);
   const { id } = await pay(backend, owner, order);
   for (const outsider of [backend.visitor, await given.givenUser(backend)]) {
     expect((await outsider.get(`/payments/${id}`)).status).toBe(404);

@@ -1,7 +1,40 @@
+import { serviceRequests } from '@neeljyot/backend/db/schema/requests';
+
 import type { Charge } from '../../dev/server/gateway';
 import type { Backend } from './backend';
+import { givenAccount, givenHousehold, givenOwner } from './given';
 
 // To make the provider slow or down, set `backend.gateway.health`.
+
+/** A household, and the order that would pay its bill of ₹1,617. */
+export async function givenUnpaidBill(backend: Backend) {
+  const { account, bill, owner } = await givenHousehold(backend);
+  const order = { customerNo: account.customerNo, billId: bill.id, amount: 1617 };
+  return { account, bill, owner, order };
+}
+
+/** An account without dues, a request on it, and the order that would pay its fee of ₹1,770. */
+export async function givenUnpaidFee(backend: Backend, type = 'geyser_point') {
+  const account = await givenAccount(backend);
+  const { customerNo } = account;
+  const [request] = await backend.ctx.db
+    .insert(serviceRequests)
+    .values({
+      reference: `SR-${customerNo}`,
+      customerNo,
+      type,
+      status: 'awaiting_payment',
+      fee: 177_000,
+      feeLines: [{ label: 'Fee', amount: 177_000 }],
+      preferredDate: '2027-01-12',
+      createdAt: backend.clock.now(),
+    })
+    .returning();
+  const order = { customerNo, serviceRequestId: request.id, amount: 1770 };
+  return { account, request, owner: await givenOwner(backend, account), order };
+}
+
+export const outstandingOf = async (user) => (await user.get('/accounts')).body[0].outstanding;
 
 export async function providerRefOf(backend: Backend, paymentId: string): Promise<string> {
   const [row] = await backend.query('select provider_ref from payments where id = $1', [paymentId]);
