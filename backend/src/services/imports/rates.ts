@@ -39,7 +39,9 @@ export const ratesImport = tableImport({
   },
   key: ['code', 'segment', 'effectiveFrom'],
   checkRow({ code, price }, fault) {
-    if (TAXES.includes(code) && price > 100) fault('price', 'a tax is a percentage, at most 100');
+    // A spreadsheet keeps a cell that shows 5% as 0.05.
+    if (TAXES.includes(code) && price > 0 && (price < 1 || price > 100))
+      fault('price', 'a tax is 0, or from 1 to 100. Write 5 for 5%, in a plain number cell');
     if (['gas', 'cng'].includes(code) && price === 0)
       fault('price', 'gas cannot be priced at zero');
   },

@@ -13,7 +13,7 @@ export interface RawRow {
   damage?: string;
 }
 
-/** How well the top rows of a sheet fit the table that is wanted. */
+/** The share of the needed columns, from 0 to 1, that a header in these top rows names. */
 export type Fit = (top: string[][]) => number;
 
 export function bestBy<Item>(items: readonly Item[], score: (item: Item) => number) {

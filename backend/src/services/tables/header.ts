@@ -1,7 +1,7 @@
 import type { Cell } from './cell';
 import { simplified } from './cells';
 import type { Fault } from './faults';
-import { bestBy, type RawRow } from './files';
+import { bestBy, type Fit, type RawRow } from './files';
 
 /** Any number of columns headed `prefix:LABEL`, read into one list. */
 export interface LabelledAmounts {
@@ -32,6 +32,7 @@ export interface Header {
 
 const ROWS_SEARCHED = 50;
 const LONGEST_HEADING = 100;
+const UNIT = /\((rs\.?|inr|scm)\)/i;
 
 /** What decoding leaves of bytes that are not UTF-8. */
 export const UNDECODED = /[\uFFFD\0]/;
@@ -41,22 +42,24 @@ function fieldsIn(cells: string[], columns: Columns): Field[] {
   const wanted = Object.entries(columns);
   return cells.flatMap((heading, position) => {
     if (!heading || heading.length > LONGEST_HEADING) return [];
+    const plain = simplified(heading.replace(UNIT, '')).replace(/number$/, 'no');
     const [prefix = '', ...rest] = heading.split(':');
     const label = rest.join(':').replace(/\s+/g, ' ').trim().normalize();
     return wanted.flatMap(([name, column]): Field[] => {
       if (!('prefix' in column))
-        return simplified(heading) === simplified(name)
-          ? [{ position, name, title: name, cell: column }]
-          : [];
+        return plain === simplified(name) ? [{ position, name, title: name, cell: column }] : [];
       if (!label || simplified(prefix) !== column.prefix) return [];
       return [{ position, name, label, title: `${column.prefix}:${label}`, cell: column.cell }];
     });
   });
 }
 
-/** The most of these columns that any one of the top rows names. */
-export const headerFit = (columns: Columns) => (top: string[][]) =>
-  Math.max(0, ...top.slice(0, ROWS_SEARCHED).map((cells) => fieldsIn(cells, columns).length));
+export function headerFit(columns: Columns): Fit {
+  const needed = missingTitles([], columns).length;
+  const share = (cells: string[]) =>
+    1 - missingTitles(fieldsIn(cells, columns), columns).length / needed;
+  return (top) => Math.max(0, ...top.slice(0, ROWS_SEARCHED).map(share));
+}
 
 function missingTitles(fields: Field[], columns: Columns): string[] {
   return Object.entries(columns).flatMap(([name, column]) => {
