@@ -11,11 +11,19 @@ export function compactDigits(text: string): string {
 // Commas must group thousands, the Indian or the Western way: "12,50" is not 1250.
 const DECIMAL = /^([+-]?)(\d*|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/;
 
+// Nearly every figure in a large file. Within 15 digits a float tells any two decimals apart.
+const SHORT_AND_PLAIN = /^\d{1,9}(?:\.\d{1,6})?$/;
+
 /**
  * Reads a typed decimal exactly, as a whole number of 10^-places: ("1,250.5", 2) is 125050.
  * Null when it is no number, or has more decimals than `places`.
  */
 export function parseScaled(text: string, places: number): number | null {
+  if (SHORT_AND_PLAIN.test(text)) {
+    const value = Number(text);
+    const scaled = Math.round(value * 10 ** places);
+    if (scaled / 10 ** places === value && scaled < 1e15) return scaled;
+  }
   const match = DECIMAL.exec(toLatinDigits(text).replace(/\s/g, '').replace('−', '-'));
   if (!match) return null;
   const [, sign, whole = '', fraction = ''] = match;

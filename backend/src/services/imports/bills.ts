@@ -1,10 +1,9 @@
 import { daysBetween, type IsoDate } from '@neeljyot/domain/dates';
-import { formatMoney, type Paise } from '@neeljyot/domain/money';
-import { sum } from '@neeljyot/domain/numbers';
 import { SCM_DECIMALS } from '@neeljyot/domain/rates';
 
 import * as cell from '../tables/cells';
-import type { RowOf } from '../tables/table';
+import type { RowOf } from '../tables/row';
+import { settleLines } from './bill-lines';
 import { bookBills } from './book-bills';
 import { UNKNOWN_ACCOUNT } from './checks';
 import { tableImport, type RowFault } from './table-import';
@@ -24,14 +23,7 @@ const columns = {
 };
 type Bill = RowOf<typeof columns>;
 
-const ROUND_OFF = { label: 'Round-off', labelGu: 'રાઉન્ડ-ઑફ', labelHi: 'राउंड-ऑफ़' };
-const ONE_RUPEE: Paise = 100;
 const MOST_DAYS_AHEAD = 92;
-
-const EARLIER_DUES =
-  /arrear|outstanding|\b(prev|prior|past|last|old|earlier|open|unpaid|pending).*(bal|due|bill amount|bill$)|(brought|carr(y|ied)|balance).?f(orwar|w)d|\b[bc][/.]f\b|બાકી|बकाया|पिछला शेष/i;
-// A charge worked out from earlier dues is still a charge of this period.
-const CHARGE_ON_DUES = /interest|surcharge|penalty|\bfee|\blate|વ્યાજ|ब्याज/i;
 
 function checkDates(bill: Bill, fault: RowFault, today: IsoDate) {
   const inOrder = (
@@ -47,20 +39,6 @@ function checkDates(bill: Bill, fault: RowFault, today: IsoDate) {
   for (const column of ['periodTo', 'issuedOn'] as const)
     if (bill[column] > today && daysBetween(today, bill[column]) > MOST_DAYS_AHEAD)
       fault(column, `${bill[column]} is months in the future. Dates are read day first`);
-}
-
-function balanceLines({ lines, total }: Bill, fault: RowFault) {
-  for (const { label } of lines)
-    if (EARLIER_DUES.test(label) && !CHARGE_ON_DUES.test(label))
-      fault(
-        `line:${label}`,
-        'arrears are already on the account. Leave them out of the lines and the total',
-      );
-
-  const added = sum(lines.map(({ amount }) => amount));
-  if (Math.abs(total - added) >= ONE_RUPEE)
-    fault('total', `the lines add up to ${formatMoney(added)}, not ${formatMoney(total)}`);
-  else if (total !== added) lines.push({ ...ROUND_OFF, amount: total - added });
 }
 
 const sortedAmounts = (bill: string) =>
@@ -129,7 +107,7 @@ export const billsImport = tableImport({
   key: ['billNo'],
   checkRow(bill, fault, today) {
     checkDates(bill, fault, today);
-    balanceLines(bill, fault);
+    settleLines(bill, fault);
   },
   checkSql: [
     UNKNOWN_ACCOUNT,

@@ -13,9 +13,12 @@ import type { Span } from './staging';
 
 export const BILL_OVERLAP = 'bill_overlap';
 
+// One look in the index for each row. As an anti-join it could read every bill for every batch.
+const IS_NEW = '(select true from bills where bill_no = s.bill_no) is null';
+
 const accountsWithNewBills = statement<unknown[], { customerNo: string }>(`
   select distinct customer_no as "customerNo" from staged s
-  where customer_no between $1 and $2 and not exists (select from bills where bill_no = s.bill_no)`);
+  where customer_no between $1 and $2 and ${IS_NEW}`);
 
 interface Overlap {
   line: number;
@@ -36,7 +39,7 @@ const overlapsWithSelfBills = statement<unknown[], Overlap>(`
     and b.source = 'self' and b.voided_at is null
     and s.period_from <= b.period_to and b.period_from <= s.period_to
     and not (s.period_from = b.period_to and s.open_reading = b.close_reading and b.scm > 0)
-    and not exists (select from bills where bill_no = s.bill_no)
+    and ${IS_NEW}
   order by s.scm desc`);
 
 const insertBills = statement<unknown[], Pick<BillRow, 'id' | 'billNo'>>(`
@@ -47,7 +50,7 @@ const insertBills = statement<unknown[], Pick<BillRow, 'id' | 'billNo'>>(`
     open_reading, close_reading, scm, lines, total, 'system', $4
   from staged s
   where customer_no between $1 and $2 and bill_no <> all ($3)
-    and not exists (select from bills where bill_no = s.bill_no)
+    and ${IS_NEW}
   returning id, bill_no as "billNo"`);
 
 const closeOverlaps = statement<unknown[]>(`

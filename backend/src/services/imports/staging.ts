@@ -22,10 +22,13 @@ const sqlName = (name: string) => `"${toSnakeCase(name)}"`;
 const sqlNames = (names: readonly string[], table = 'staged') =>
   names.map((name) => `${table}.${sqlName(name)}`).join(', ');
 
+const SPECIAL_IN_COPY = /[\\\t\n\r]/g;
+
 function copyText(value: unknown): string {
-  if (value === null || value === undefined) return '\\N';
+  if (value === null) return '\\N';
   if (typeof value === 'number') return String(value);
-  return (typeof value === 'string' ? value : JSON.stringify(value)).replace(/[\\\t\n\r]/g, '\\$&');
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  return text.search(SPECIAL_IN_COPY) < 0 ? text : text.replace(SPECIAL_IN_COPY, '\\$&');
 }
 
 export async function dropStaged(connection: PoolClient): Promise<void> {

@@ -8,6 +8,8 @@ export interface Cell<Value> {
   sqlType: 'text' | 'integer' | 'bigint' | 'numeric' | 'float8' | 'date';
   /** Whether the column may be left out, or a cell of it empty. */
   optional?: boolean;
+  /** Whether it takes three decimals, so that 43,675 has two meanings. */
+  hasThousandths?: boolean;
   /** Is given trimmed text, never empty. */
   read: (text: string) => Value | Misread;
 }

@@ -14,7 +14,7 @@ export const simplified = (words: string) => words.toLowerCase().replace(/[^\p{L
 
 const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 const SHORTENED = new Misread(
-  'was shortened by a spreadsheet and has lost digits. Format the column as Text and fill it again',
+  'is in scientific notation, in which a spreadsheet drops digits. Format the column as Text and fill it again',
 );
 const unless = (written: string, cause: string) =>
   SCIENTIFIC.test(written) ? SHORTENED : new Misread(cause);
@@ -22,12 +22,15 @@ const unless = (written: string, cause: string) =>
 // What a spreadsheet leaves of Gujarati or Hindi when it saves in a Western encoding.
 const LOST_LETTERS = /(^|\s)\?{3}/;
 
+const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
+
 /** Text that keeps its line breaks. */
 export const paragraphs = (longest: number): Cell<string> => ({
   sqlType: 'text',
   read(written) {
     if (LOST_LETTERS.test(written))
       return new Misread('has lost its letters. Save the original as "CSV UTF-8" or xlsx');
+    if (CONTROL_CHARACTER.test(written)) return new Misread('holds a control character');
     if (written.length > longest && countCharacters(written) > longest)
       return new Misread(`is longer than ${formatNumber(longest)} characters`);
     return written.normalize();
@@ -48,14 +51,16 @@ export const identifier: Cell<string> = {
   read: (written) => (SCIENTIFIC.test(written) ? SHORTENED : shortText.read(written)),
 };
 
-// A column of digits that has been through a float comes back as 5001234567.0.
-const asDigits = (written: string) => compactDigits(written).replace(/\.0{1,2}$/, '');
+// Digits that have been a spreadsheet's number come back as 5,001,234,567 or 5001234567.0.
+const asDigits = (written: string) => compactDigits(written).replace(/,|\.0{1,2}$/g, '');
+const TEN_DIGITS = /^\d{10}$/;
 
 export const customerNo: Cell<string> = {
   sqlType: 'text',
   read(written) {
+    if (TEN_DIGITS.test(written)) return written;
     const digits = asDigits(written);
-    return /^\d{10}$/.test(digits) ? digits : unless(written, 'is not a 10-digit customer number');
+    return TEN_DIGITS.test(digits) ? digits : unless(written, 'is not a 10-digit customer number');
   },
 };
 
@@ -109,6 +114,7 @@ export function number(range: { min: number; max: number; decimals?: number }): 
   const outside = new Misread(`is not between ${formatNumber(min)} and ${formatNumber(max)}`);
   return {
     sqlType: decimals ? 'numeric' : 'integer',
+    hasThousandths: decimals >= 3,
     read(written) {
       const scaled = parseScaled(written, decimals);
       if (scaled === null) return unless(written, `is not ${kind}`);

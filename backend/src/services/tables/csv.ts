@@ -5,7 +5,8 @@ import Papa from 'papaparse';
 
 import { bestBy, MB, type Fit, type RawRow } from './files';
 
-export const CHUNK_BYTES = 64 * 1024;
+// Rows from a small chunk die young, which keeps the heap small.
+const CHUNK_BYTES = 16 * 1024;
 const LONGEST_ROW = MB;
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -59,7 +60,7 @@ export async function* csvRows(path: string, head: string, fit: Fit): AsyncGener
     if (data.length === 0) continue;
     const damaged = new Set(errors.map(({ row }) => row));
     yield data.map((cells, index) => {
-      const row = { line, cells, damage: damaged.has(index) ? BAD_QUOTES : undefined };
+      const row = { line, cells, delimiter, damage: damaged.has(index) ? BAD_QUOTES : undefined };
       line += 1 + breaksIn(cells);
       return row;
     });

@@ -2,6 +2,7 @@ import { addDays, indianDate, type IsoDate } from '@neeljyot/domain/dates';
 import { toLatinDigits } from '@neeljyot/domain/numbers';
 
 import { Misread } from './cell';
+import { remembering } from './remembering';
 
 const MONTHS =
   'january february march april may june july august september october november december'.split(
@@ -53,17 +54,8 @@ function parseDate(text: string): IsoDate | Misread {
 }
 
 const LONGEST_DATE = 50;
-const MOST_REMEMBERED = 5000;
-// A million bills share a few hundred dates.
-const remembered = new Map<string, IsoDate | Misread>();
+const knownDate = remembering(parseDate);
 
 /** Figures are read day first, as India writes them. A time of day is dropped. */
-export function readDate(text: string): IsoDate | Misread {
-  if (text.length > LONGEST_DATE) return NOT_A_DATE;
-  let day = remembered.get(text);
-  if (day === undefined) {
-    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-    remembered.set(text, (day = parseDate(text)));
-  }
-  return day;
-}
+export const readDate = (text: string) =>
+  text.length > LONGEST_DATE ? NOT_A_DATE : knownDate(text);

@@ -10,6 +10,7 @@ export const MB = 1024 * 1024;
 export interface RawRow {
   line: number;
   cells: string[];
+  delimiter?: string;
   damage?: string;
 }
 

@@ -23,9 +23,12 @@ export interface Field {
 
 export interface Header {
   line: number;
+  headings: string[];
   /** How many cells reach to its last heading. */
   width: number;
   fields: Field[];
+  /** Every column as null, which is what one that the file lacks stays. */
+  blankRow: Record<string, null>;
   ignored: string[];
   faults: Fault[];
 }
@@ -38,13 +41,26 @@ const UNIT = /\((rs\.?|inr|scm)\)/i;
 export const UNDECODED = /[\uFFFD\0]/;
 export const NOT_UTF8 = 'the text is not UTF-8. Save the file as "CSV UTF-8" or xlsx';
 
+const ACRONYM = /\b(vat|[csi]?gst|[pc]ng|scm|emi|amc|t[cd]s)\b/gi;
+
+/** Customers read these, so a heading that is all in one case is given its capitals back. */
+function tidyLabel(written: string, heading: string): string {
+  const label = written
+    .replace(/[\s_]+/g, ' ')
+    .trim()
+    .normalize();
+  if (heading !== heading.toUpperCase() && heading !== heading.toLowerCase()) return label;
+  const capitals = (letters: string) => letters.toUpperCase();
+  return label.toLowerCase().replace(/^./, capitals).replace(ACRONYM, capitals);
+}
+
 function fieldsIn(cells: string[], columns: Columns): Field[] {
   const wanted = Object.entries(columns);
   return cells.flatMap((heading, position) => {
     if (!heading || heading.length > LONGEST_HEADING) return [];
     const plain = simplified(heading.replace(UNIT, '')).replace(/number$/, 'no');
     const [prefix = '', ...rest] = heading.split(':');
-    const label = rest.join(':').replace(/\s+/g, ' ').trim().normalize();
+    const label = tidyLabel(rest.join(':'), heading);
     return wanted.flatMap(([name, column]): Field[] => {
       if (!('prefix' in column))
         return plain === simplified(name) ? [{ position, name, title: name, cell: column }] : [];
@@ -96,6 +112,8 @@ export function findHeader(rows: RawRow[], columns: Columns): Header {
   return {
     line,
     fields,
+    headings,
+    blankRow: Object.fromEntries(['line', ...Object.keys(columns)].map((name) => [name, null])),
     width: headings.findLastIndex(Boolean) + 1,
     ignored: headings.filter((heading, position) => heading && !used.has(position)),
     faults: faults.map((fault) => ({ line, ...fault })),
