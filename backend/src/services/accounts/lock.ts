@@ -1,11 +1,11 @@
 import type { Context } from '../../context';
-import { statement } from '../../db/statement';
+import { batchStatement } from '../../db/statement';
 import { inTransaction } from '../../db/transaction';
 import { notFound } from '../refusal';
 
 // FOR UPDATE would deadlock with the key locks that inserts into child tables take.
 // One order for everyone stops two batches from deadlocking each other.
-const lock = statement<[customerNos: readonly string[]]>(`
+const lock = batchStatement<[customerNos: readonly string[]]>(`
   select 1 from accounts where customer_no = any($1) order by customer_no for no key update`);
 
 /**

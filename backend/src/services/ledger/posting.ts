@@ -1,7 +1,7 @@
 import { indianDate } from '@neeljyot/domain/dates';
 
 import type { Context } from '../../context';
-import { statement } from '../../db/statement';
+import { batchStatement, statement } from '../../db/statement';
 import { spendCredit } from './spending';
 
 // The only writer of balances. Callers hold the lock of every account concerned, and each function
@@ -35,14 +35,14 @@ interface Touched {
 }
 const TOUCHED_ACCOUNTS = 'select customer_no as "customerNo" from balances';
 
-const appendBills = statement<[ids: readonly string[], now: Date], Touched>(`
+const appendBills = batchStatement<[ids: readonly string[], now: Date], Touched>(`
   with source as (
     select id, 'bill' as kind, customer_no, total as amount, issued_on as effective_on,
       null::uuid as named_bill_id, created_at as received_at
     from bills where id = any($1) and voided_at is null
   ), ${APPEND}, ${KEEP_AS_CREDIT} ${TOUCHED_ACCOUNTS}`);
 
-const appendPayments = statement<[ids: readonly string[], now: Date], Touched>(`
+const appendPayments = batchStatement<[ids: readonly string[], now: Date], Touched>(`
   with source as (
     select id, 'payment' as kind, customer_no, -amount as amount,
       (paid_at at time zone interval '+05:30')::date as effective_on,

@@ -2,7 +2,7 @@ import { allocate, type OpenBill } from '@neeljyot/domain/allocation';
 import type { Paise } from '@neeljyot/domain/money';
 
 import type { Context } from '../../context';
-import { statement } from '../../db/statement';
+import { batchStatement, statement } from '../../db/statement';
 import { OLDEST_BILL_FIRST } from '../accounts/sql';
 
 interface Position {
@@ -10,7 +10,7 @@ interface Position {
   openBills: OpenBill[] | null;
 }
 
-const selectPositions = statement<[customerNos: string[]], Position>(`
+const selectPositions = batchStatement<[customerNos: string[]], Position>(`
   select
     json_agg(
       json_build_object('sourceId', source_id, 'namedBillId', named_bill_id, 'amount', amount)
