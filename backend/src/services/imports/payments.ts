@@ -27,6 +27,12 @@ const UNKNOWN_BILL = `
       select from exceptions
       where (kind, subject, customer_no) = ('${BILL_OVERLAP}', s.bill_no, s.customer_no))`;
 
+// A spreadsheet drops the zeros from 004512, after which it would pass for a new payment.
+const BOOKED_UNDER_ANOTHER_SPELLING = `
+  select line, 'reference', format('this payment is already booked as %s', p.reference)
+  from staged s join payments p using (customer_no, amount)
+  where s.reference <> p.reference and upper(ltrim(s.reference, '0')) = upper(ltrim(p.reference, '0'))`;
+
 const accountsPaying = statement<unknown[], { customerNo: string }>(
   'select distinct customer_no as "customerNo" from staged where customer_no between $1 and $2',
 );
@@ -121,7 +127,7 @@ export const paymentsImport = tableImport({
     if (amount <= 0) fault('amount', 'a payment must be more than zero');
     if (paidOn > today) fault('paidOn', `${paidOn} is in the future. Dates are read day first`);
   },
-  checkSql: [UNKNOWN_ACCOUNT, UNKNOWN_BILL],
+  checkSql: [UNKNOWN_ACCOUNT, UNKNOWN_BILL, BOOKED_UNDER_ANOTHER_SPELLING],
   batchBy: 'customerNo',
   write: bookPayments,
 });

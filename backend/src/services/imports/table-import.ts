@@ -149,6 +149,10 @@ export function tableImport<Shape extends Columns>(kind: TableKind<Shape>): Impo
         await kind.write(tx, { ...span, rows: () => rowsOf(tx, span) }, run.summary);
       });
       advance(span.size);
+    }).catch((error: unknown) => {
+      if (!run.dryRun)
+        run.progress('The import stopped part of the way. Run it again to finish it.');
+      throw error;
     });
   }
 
