@@ -54,7 +54,9 @@ test('the office unblocks a stuck payment, which is still booked if it succeeds'
 
   const { stdout } = await office(backend, 'exceptions');
   expect(stdout).toContain('We asked for ₹1,617.00. The provider reports INR 1.00, succeeded.');
-  const resolve = (flag) => office(backend, 'exceptions', 'resolve', stdout.split(' ')[0], flag);
+  const resolve = (...flags) =>
+    office(backend, 'exceptions', 'resolve', stdout.split(' ')[0], ...flags);
+  expect((await resolve()).stderr).toContain('is still pending');
   expect((await resolve('--refunded')).stderr).toContain('is not waiting for a refund');
   expect((await resolve('--unblock')).exitCode).toBe(0);
   expect((await resolve('--unblock')).stderr).toContain('There is no open exception');

@@ -1,6 +1,9 @@
 import { hash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { createRequire } from 'node:module';
 
 import { byId, language } from '@neeljyot/domain/contracts/fields';
+import { LANGUAGES } from '@neeljyot/domain/language';
 import type * as z from 'zod';
 
 import type { Router } from './support/mount';
@@ -23,7 +26,20 @@ const WORDS = {
   button: { en: 'Back to Neeljyot', gu: 'નીલજ્યોત પર પાછા જાઓ', hi: 'नीलज्योत पर वापस जाएँ' },
 };
 
-const STYLE = `
+// The app's own faces, since a browser may have none for Gujarati or Hindi.
+const FACES = {
+  en: 'nunito-sans/500Medium/NunitoSans_500Medium.ttf',
+  gu: 'noto-sans-gujarati/500Medium/NotoSansGujarati_500Medium.ttf',
+  hi: 'noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf',
+};
+
+const FACE_RULES = LANGUAGES.map(
+  (name) => `
+  @font-face { font-family: ${name}; src: url(../../fonts/${name}.ttf); font-display: swap }
+  main:lang(${name}) { font-family: ${name}, system-ui, sans-serif }`,
+);
+
+const STYLE = `${FACE_RULES.join('')}
   body { margin: 0; min-height: 100dvh; display: grid; place-items: center; background: #f6f7f9;
     color: #0f172a; font: 1.0625rem/1.6 system-ui, sans-serif; text-align: center }
   main { max-width: 20rem; margin: 16px; padding: 32px 24px; background: #fff;
@@ -72,4 +88,14 @@ export const paymentReturnRouter: Router = ({ app }) => {
     { schema, helmet },
     (request, reply) => reply.type('text/html; charset=utf-8').send(page(request.params)),
   );
+
+  for (const [name, face] of Object.entries(FACES)) {
+    const file = createRequire(import.meta.url).resolve(`@expo-google-fonts/${face}`);
+    app.get(`/payments/fonts/${name}.ttf`, { schema: { hide: true } }, (_request, reply) =>
+      reply
+        .type('font/ttf')
+        .header('cache-control', 'max-age=2592000')
+        .send(createReadStream(file)),
+    );
+  }
 };

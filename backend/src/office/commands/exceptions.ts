@@ -3,7 +3,7 @@ import { indianDate } from '@neeljyot/domain/dates';
 import { withAccountsLocked } from '../../services/accounts/lock';
 import { getOpenException, openExceptions, resolveException } from '../../services/exceptions';
 import { counted } from '../../services/office-refusal';
-import { markRefunded, unblockPayment } from '../../services/payments/remedies';
+import { checkNobodyWaits, markRefunded, unblockPayment } from '../../services/payments/remedies';
 import * as cell from '../../services/tables/cells';
 import { parsedAs, type OfficeCommand } from '../command';
 
@@ -34,6 +34,7 @@ export const exceptionsCommand: OfficeCommand = (program, { ctx, say, conclude }
       await withAccountsLocked(ctx, [matter.customerNo], async (tx) => {
         if (remedy.unblock) await unblockPayment(tx, matter.subject);
         if (remedy.refunded) await markRefunded(tx, matter.subject);
+        await checkNobodyWaits(tx, matter.subject);
         await resolveException(tx, matter);
       });
       conclude(`Resolved ${matter.kind} for ${matter.subject}.`);
