@@ -24,6 +24,8 @@ const columns = {
 type Bill = RowOf<typeof columns>;
 
 const MOST_DAYS_AHEAD = 92;
+// An account's bills are compared in pairs.
+const MOST_BILLS_AN_ACCOUNT = 300;
 
 function checkDates(bill: Bill, fault: RowFault, today: IsoDate) {
   const inOrder = (
@@ -81,13 +83,19 @@ const BILLED_ALREADY = `
   from staged s join bills b on ${SAME_GAS}
   where b.source = 'system' and b.voided_at is null and ${isNew('s')}`;
 
+const TOO_MANY_FOR_ONE_ACCOUNT = `
+  select min(line), 'customerNo',
+    format('account %s has more than ${MOST_BILLS_AN_ACCOUNT} bills in this file', customer_no)
+  from staged group by customer_no having count(*) > ${MOST_BILLS_AN_ACCOUNT}`;
+
 const BILLED_TWICE_IN_FILE = `
   select s.line, 'periodFrom',
     format('it overlaps bill %s on line %s, which charges for the same gas', b.bill_no, b.line)
   from staged s cross join lateral (
     select bill_no, line from staged b where ${SAME_GAS} and b.line < s.line and ${isNew('b')} limit 1
   ) b
-  where s.customer_no in (select customer_no from staged group by 1 having count(*) > 1)
+  where s.customer_no in (
+      select customer_no from staged group by 1 having count(*) between 2 and ${MOST_BILLS_AN_ACCOUNT})
     and ${isNew('s')}`;
 
 // After a rollover or a new meter, all that the dial shows is part of what was used.
@@ -113,6 +121,7 @@ export const billsImport = tableImport({
     UNKNOWN_ACCOUNT,
     KNOWN_WITH_OTHER_FIGURES,
     BILLED_ALREADY,
+    TOO_MANY_FOR_ONE_ACCOUNT,
     BILLED_TWICE_IN_FILE,
     DIAL_RUNS_BACKWARDS,
   ],

@@ -42,7 +42,8 @@ async function unpack(path: string): Promise<Map<string, Uint8Array[]>> {
   return parts;
 }
 
-const ADDRESS = /<(?:\w+:)?(?:c|row)\s(?:[^<>]*?\s)?r\s*=\s*["']([^\d"'<>]*)([^"'<>]*)["'][^<>]*>/g;
+const ROW_OR_CELL = /<(?:\w+:)?(?:c|row)\s[^<>]*>/g;
+const ADDRESS = /\sr\s*=\s*["']([^\d"']*)([^"']*)/;
 
 const columnNumber = (letters: string) =>
   Array.from(letters).reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
@@ -50,7 +51,8 @@ const columnNumber = (letters: string) =>
 /** The reader fills in every cell up to the furthest, so one stray value can cost gigabytes. */
 function cellsSpanned(xml: string): number {
   let [lastRow, lastFilledRow, lastColumn] = [0, 0, 0];
-  for (const [tag, letters = '', row] of xml.matchAll(ADDRESS)) {
+  for (const [tag] of xml.matchAll(ROW_OR_CELL)) {
+    const [, letters, row] = ADDRESS.exec(tag) ?? [];
     lastRow = Math.max(lastRow, Number(row) || 0);
     if (!letters || tag.endsWith('/>')) continue;
     lastFilledRow = lastRow;
