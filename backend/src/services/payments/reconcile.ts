@@ -7,7 +7,8 @@ import type { PaymentRow } from '../../db/schema/payments';
 import { statement } from '../../db/statement';
 import { streamRows } from '../../db/stream';
 import * as cell from '../tables/cells';
-import { Table, type RowOf } from '../tables/table';
+import type { RowOf } from '../tables/row';
+import { Table } from '../tables/table';
 
 const COLUMNS = { reference: cell.identifier, amount: cell.money };
 /** A line of the gateway's settlement file. A negative amount is a refund. */
