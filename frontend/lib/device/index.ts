@@ -1,0 +1,18 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import type { Services } from '@/lib/ports';
+
+import { crashlyticsReporter } from './crashlytics-reporter';
+import { documentFiles } from './document-files';
+import { openPaymentPage } from './payment-page';
+import { secureTokenStore } from './secure-token-store';
+
+export function phoneServices(): Services {
+  return {
+    crashReporter: crashlyticsReporter(),
+    files: documentFiles,
+    tokenStore: secureTokenStore,
+    openPaymentPage,
+  };
+}

@@ -1,0 +1,12 @@
+/** Private files that outlive a restart. A path is `folder/name`; `folderFor` names the folder. */
+export interface FileStore {
+  /** Returns a URI that views can show. */
+  save(path: string, bytes: Uint8Array<ArrayBuffer>, mimeType: string): Promise<string>;
+  /** The URI of a saved file, or null. Keep paths, not URIs: those change between launches. */
+  find(path: string): Promise<string | null>;
+  read(path: string): Promise<Uint8Array<ArrayBuffer>>;
+  share(path: string, mimeType: string): Promise<void>;
+  folders(): Promise<string[]>;
+  /** Removes a file or a whole folder, if it is there. */
+  remove(path: string): Promise<void>;
+}

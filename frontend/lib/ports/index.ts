@@ -1,0 +1,12 @@
+import type { CrashReporter } from './crash-reporter';
+import type { FileStore } from './file-store';
+import type { TokenStore } from './token-store';
+
+/** What the app needs from its platform. An entry point hands in one of each. */
+export interface Services {
+  crashReporter: CrashReporter;
+  files: FileStore;
+  tokenStore: TokenStore;
+  /** Resolves when the payer is back in the app, which says nothing about the payment. */
+  openPaymentPage: (url: string) => Promise<void>;
+}
