@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/create-app';
+import { openPaymentPage } from '@/lib/device/payment-page';
+
+import { cachedFiles } from './cached-files';
+import { consoleReporter } from './console-reporter';
+import { localTokenStore } from './local-token-store';
+import { inPhoneFrame } from './phone-frame';
+
+declare global {
+  /** Browser tests set this, so that one export can talk to each test's own server. */
+  var testApiUrl: string | undefined;
+}
+
+const App = createApp(
+  globalThis.testApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000',
+  {
+    crashReporter: consoleReporter,
+    files: cachedFiles,
+    tokenStore: localTokenStore,
+    openPaymentPage,
+  },
+);
+
+registerRootComponent(inPhoneFrame(App, process.env.EXPO_PUBLIC_DESK_URL));

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+
+import { AccountScreen } from '@/components/accounts/AccountScreen';
+import { AccountTiles } from '@/components/accounts/AccountTiles';
+import { DuesPanel } from '@/components/accounts/DuesPanel';
+import { Screen } from '@/components/shell/Screen';
+import { SavedAt } from '@/components/shell/Loaded';
+import { IconButton } from '@/components/ui/Button';
+import { useAccountWords } from '@/hooks/accounts/use-account-words';
+import { useAccounts } from '@/hooks/accounts/use-accounts';
+import { useWords } from '@/hooks/use-words';
+
+export default function DashboardScreen() {
+  const { t } = useWords();
+  const { placeOf, kindAndNumberOf } = useAccountWords();
+  const accounts = useAccounts();
+  const switcher = (accounts.data?.length ?? 0) > 1 && (
+    <IconButton
+      icon="swap-horizontal"
+      label={t('accounts.switch')}
+      onPress={() => router.dismissTo('/')}
+    />
+  );
+
+  return (
+    <AccountScreen>
+      {(account) => (
+        <Screen
+          title={placeOf(account)}
+          subtitle={kindAndNumberOf(account)}
+          action={switcher}
+          isRefreshable
+        >
+          <SavedAt query={accounts} />
+          <DuesPanel account={account} />
+          <AccountTiles account={account} />
+        </Screen>
+      )}
+    </AccountScreen>
+  );
+}

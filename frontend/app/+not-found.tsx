@@ -1,0 +1,10 @@
+import { NothingHere } from '@/components/shell/NothingHere';
+import { Screen } from '@/components/shell/Screen';
+
+export default function NotFoundScreen() {
+  return (
+    <Screen>
+      <NothingHere />
+    </Screen>
+  );
+}

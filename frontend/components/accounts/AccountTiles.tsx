@@ -1,0 +1,27 @@
+import type { Account } from '@neeljyot/domain/contracts/accounts';
+import { router, type Href } from 'expo-router';
+
+import { Tiles } from '@/components/ui/Tiles';
+import type { IconName } from '@/constants/looks';
+import { useWords } from '@/hooks/use-words';
+
+interface Place {
+  name: 'readings' | 'requests' | 'complaints' | 'history' | 'guests' | 'contacts';
+  icon: IconName;
+  href: Href;
+  isOpenToGuests?: boolean;
+}
+
+const placesOf = (_customerNo: string): Place[] => [];
+
+export function AccountTiles({ account: { customerNo, role } }: { account: Account }) {
+  const { t } = useWords();
+  const tiles = placesOf(customerNo)
+    .filter(({ isOpenToGuests }) => role === 'owner' || isOpenToGuests)
+    .map(({ name, icon, href }) => ({
+      icon,
+      label: t(`accounts.tiles.${name}`),
+      onPress: () => router.navigate(href),
+    }));
+  return <Tiles tiles={tiles} />;
+}

@@ -1,0 +1,52 @@
+import type { Account } from '@neeljyot/domain/contracts/accounts';
+import { formatMoney } from '@neeljyot/domain/money';
+import { formatNumber } from '@neeljyot/domain/numbers';
+
+import { PayButton } from '@/components/payments/PayButton';
+import { ButtonRow } from '@/components/ui/Button';
+import { BrandPanel } from '@/components/ui/Card';
+import { Stack, Wrap } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useWords } from '@/hooks/use-words';
+
+import { DuePill } from './DuePill';
+
+function useSummary({ latestBill, unpaidBills, dueDate }: Account): string {
+  const { t, dates } = useWords();
+  if (!latestBill) return t('accounts.noBillYet');
+
+  const { periodFrom, periodTo, scm, total } = unpaidBills[0] ?? latestBill;
+  const what =
+    unpaidBills.length > 1
+      ? t('accounts.unpaidBills', { count: unpaidBills.length })
+      : `${dates.days(periodFrom, periodTo)} · ${t('common.scm', { amount: formatNumber(scm) })}`;
+  return dueDate
+    ? t('accounts.payBy', { what, date: dates.day(dueDate) })
+    : t('accounts.lastBill', { what, amount: formatMoney(total) });
+}
+
+export function DuesPanel({ account }: { account: Account }) {
+  const { t } = useWords();
+  const summary = useSummary(account);
+  const { outstanding } = account;
+
+  return (
+    <BrandPanel>
+      <Stack>
+        <Wrap spread>
+          <Text colour="onBrand">{t('common.amountDue')}</Text>
+          <DuePill account={account} countsDown />
+        </Wrap>
+        <Text variant="amount" colour="onBrand">
+          {outstanding > 0 ? formatMoney(outstanding) : t('accounts.noDues')}
+        </Text>
+        <Text variant="small" colour="onBrand">
+          {summary}
+        </Text>
+      </Stack>
+      {(account.latestBill !== null || outstanding > 0) && (
+        <ButtonRow>{outstanding > 0 && <PayButton account={account} kind="onBrand" />}</ButtonRow>
+      )}
+    </BrandPanel>
+  );
+}

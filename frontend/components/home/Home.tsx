@@ -1,0 +1,58 @@
+import type { Account } from '@neeljyot/domain/contracts/accounts';
+import { formatMoney } from '@neeljyot/domain/money';
+import { sum } from '@neeljyot/domain/numbers';
+import { router } from 'expo-router';
+
+import { AccountCard } from '@/components/accounts/AccountCard';
+import { OpenPayments } from '@/components/payments/OpenPayments';
+import { Loaded } from '@/components/shell/Loaded';
+import { Screen } from '@/components/shell/Screen';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
+import { Message } from '@/components/ui/Message';
+import { useAccounts } from '@/hooks/accounts/use-accounts';
+import { useWords } from '@/hooks/use-words';
+
+const linkAccount = () => router.navigate('/link-account');
+
+function AccountList({ accounts }: { accounts: Account[] }) {
+  const { t } = useWords();
+  if (accounts.length === 0) {
+    return (
+      <Message icon="home-outline" title={t('accounts.none')} body={t('accounts.noneBody')}>
+        <Button icon="add" label={t('accounts.link.first')} onPress={linkAccount} />
+      </Message>
+    );
+  }
+  return (
+    <>
+      <Stack role="list" gap="md">
+        {accounts.map((account) => (
+          <AccountCard key={account.customerNo} account={account} />
+        ))}
+      </Stack>
+      <Button kind="tonal" icon="add" label={t('accounts.link.another')} onPress={linkAccount} />
+    </>
+  );
+}
+
+function useTotalDue(accounts: Account[] = []): string | undefined {
+  const { t } = useWords();
+  if (accounts.length < 2) return undefined;
+  // One account's credit does not pay another's bill, so it is not subtracted.
+  const dues = accounts.map(({ outstanding }) => outstanding).filter((due) => due > 0);
+  if (dues.length === 0) return t('accounts.allPaid');
+  return t('accounts.totalDue', { amount: formatMoney(sum(dues)), count: dues.length });
+}
+
+export function Home() {
+  const { t } = useWords();
+  const accounts = useAccounts();
+  const totalDue = useTotalDue(accounts.data);
+  return (
+    <Screen isTabRoot isRefreshable title={t('accounts.title')} subtitle={totalDue}>
+      <OpenPayments />
+      <Loaded query={accounts}>{(list) => <AccountList accounts={list} />}</Loaded>
+    </Screen>
+  );
+}
