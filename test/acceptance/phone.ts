@@ -8,10 +8,20 @@ type Name = string | RegExp;
 
 /** The app as its user meets it: by the words on the screen. */
 export class Phone {
+  private readonly unanswered = new Set();
+
   constructor(
     readonly page: Page,
     private readonly backend: Backend,
-  ) {}
+  ) {
+    // An uncaught error in the app fails the test at once, with the app's own stack.
+    page.on('pageerror', (error) => {
+      throw error;
+    });
+    page.on('request', (request) => this.unanswered.add(request));
+    page.on('requestfinished', (request) => this.unanswered.delete(request));
+    page.on('requestfailed', (request) => this.unanswered.delete(request));
+  }
 
   /** Installs and opens the app, at the server's time; `as` is a user who is already signed in. */
   async launch({ as = undefined, at = '/', language = 'en' } = {}) {
@@ -34,7 +44,15 @@ export class Phone {
 
   /** A cold start, which keeps only what is in the phone's storage. */
   async restart(at = '/') {
+    this.unanswered.clear();
     await this.page.goto(process.env.APP_URL + at);
+  }
+
+  /** Waits for calls under way first, since a jump of the clock would time them out. */
+  async letTimePass(milliseconds: number) {
+    await expect.poll(() => this.unanswered.size).toBe(0);
+    this.backend.clock.advance(milliseconds);
+    await this.page.clock.fastForward(milliseconds);
   }
 
   role(role: Parameters<Page['getByRole']>[0], name: Name) {

@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     fontFamily: FACES.latin.heavy,
     fontWeight: 'normal',
     fontSize: 24,
+    outlineColor: colours.brand,
   },
 });

@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colours, type Colour } from '@/constants/colours';
@@ -8,7 +9,6 @@ import { Icon } from './Icon';
 import { Wrap } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { Children, type ReactNode } from 'react';
 
 const KINDS = {
   primary: { fill: 'brand', ink: 'onBrand' },

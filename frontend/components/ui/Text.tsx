@@ -21,7 +21,9 @@ export function fontFor(content: ReactNode, variant: TextVariant) {
   const indic = splitByScript(letters.join('')).find(({ script }) => script !== 'latin');
   const face = FACES[indic?.script ?? 'latin'];
   const { size, weight } = TEXT_VARIANTS[variant];
-  return { fontFamily: face[weight], fontSize: size, lineHeight: Math.round(size * face.leading) };
+  // Conjuncts are finer than Latin letters, so the smallest sizes go up by one.
+  const fontSize = indic && size < TEXT_VARIANTS.body.size ? size + 1 : size;
+  return { fontFamily: face[weight], fontSize, lineHeight: Math.round(fontSize * face.leading) };
 }
 
 export const largestScaleFor = (variant: TextVariant) =>

@@ -3,7 +3,7 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryPersister } from '@tanstack/react-query';
 
 import { call } from '@/lib/api/client';
 import { storage } from '@/lib/storage';
@@ -19,12 +19,13 @@ const CACHE_PREFIX = 'cache';
 /** The scope of a cached query's storage key. Other keys have none. */
 export const scopeOfStorageKey = (key: string) => /^cache-\["([^"]+)"/.exec(key)?.[1];
 
-function persisterFor(scope: Scope, contract: Contract) {
+function persisterFor<Data>(scope: Scope, contract: Contract): QueryPersister<Data> {
   const mayKeep = () => scope === 'public' || useSession.getState().token !== null;
-  return experimental_createQueryPersister({
+  const { persisterFn } = experimental_createQueryPersister({
     prefix: CACHE_PREFIX,
     maxAge: Infinity,
-    refetchOnRestore: 'always',
+    // The library's own refetch leaves a failure unhandled, which would be reported as a crash.
+    refetchOnRestore: false,
     storage: { ...storage, setItem: (key, value) => mayKeep() && storage.setItem(key, value) },
     deserialize(text) {
       const saved = JSON.parse(text) as PersistedQuery;
@@ -32,7 +33,19 @@ function persisterFor(scope: Scope, contract: Contract) {
       contract.response?.encode(saved.state.data);
       return saved;
     },
-  }).persisterFn;
+  });
+
+  return async (ask, context, query) => {
+    const answer = { isSavedCopy: true };
+    const askServer = () => {
+      answer.isSavedCopy = false;
+      return ask(context);
+    };
+    const data = await persisterFn(askServer, context, query);
+    const { client, queryKey } = context;
+    if (answer.isSavedCopy) setTimeout(() => void client.refetchQueries({ queryKey, exact: true }));
+    return data;
+  };
 }
 
 /** A read of our API, saved on the phone so that it shows at once and offline. */

@@ -12,7 +12,7 @@ import { useWords } from '@/hooks/use-words';
 
 export default function DashboardScreen() {
   const { t } = useWords();
-  const { placeOf, kindAndNumberOf } = useAccountWords();
+  const { houseOf, kindAndNumberOf } = useAccountWords();
   const accounts = useAccounts();
   const switcher = (accounts.data?.length ?? 0) > 1 && (
     <IconButton
@@ -26,7 +26,7 @@ export default function DashboardScreen() {
     <AccountScreen>
       {(account) => (
         <Screen
-          title={placeOf(account)}
+          title={houseOf(account)}
           subtitle={kindAndNumberOf(account)}
           action={switcher}
           isRefreshable
