@@ -2,7 +2,7 @@ import { MINUTE } from '@neeljyot/domain/dates';
 import { expect, test } from 'vitest';
 
 import * as given from '../support/given';
-import { givenUnpaidBill, pay, setOutcome, startPayment } from '../support/paying';
+import { givenUnpaidBill, pay, sendNotice, setOutcome, startPayment } from '../support/paying';
 import { useBackend } from './use-backend';
 
 const backend = useBackend();
@@ -103,6 +103,20 @@ test('a page closed without paying blocks nobody, and resumes for its payer alon
     failure: 'expired',
     redirectUrl: null,
   });
+});
+
+test('a page is no longer offered once someone else’s money is on its way or in', async () => {
+  const { owner, order } = await givenUnpaidBill(backend);
+  const id = await startPayment(owner, order);
+  const pageOffered = async () => (await owner.get(`/payments/${id}`)).body.redirectUrl;
+
+  const theirs = await pay(backend, backend.visitor, order, 'processing');
+  expect(await pageOffered()).toBeNull();
+  await setOutcome(backend, theirs.id, 'failed');
+  await sendNotice(backend, theirs.id);
+  expect(await pageOffered()).toContain('/gateway/');
+  await pay(backend, backend.visitor, order);
+  expect(await pageOffered()).toBeNull();
 });
 
 test('a pending payment blocks every bill that it would reach, and no other', async () => {

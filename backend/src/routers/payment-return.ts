@@ -45,7 +45,7 @@ const STYLE = `${FACE_RULES.join('')}
   main { max-width: 20rem; margin: 16px; padding: 32px 24px; background: #fff;
     border: 1px solid #e2e8f0; border-radius: 12px }
   header { color: #086f91; font-size: 1.25rem; font-weight: 800 }
-  h1 { margin: 16px 0 8px; font-size: 1.5rem; line-height: 1.5 }
+  h1 { margin: 16px 0 8px; font-size: 1.5rem; line-height: 1.5; text-wrap: balance }
   p { margin: 0 0 24px; color: #475569 }
   a { display: block; padding: 14px; border-radius: 10px; background: #0a7ea4; color: #fff;
     font-weight: 700; text-decoration: none }

@@ -18,7 +18,7 @@ export async function paymentPageFor(ctx: ServerContext, attempt: Attempt, langu
   // It ended without ever getting a page, so all that is left to open is its result.
   if (attempt.status !== 'initiated') return returnUrl;
 
-  const description = `Neeljyot payment ${reference}`;
+  const description = `Neeljyot ${reference}`;
   const order = { providerRef, amount, description, returnUrl, life: PAGE_LIFE };
   const { pageUrl } = await ctx.gateway
     .create(order, AbortSignal.timeout(PATIENCE))

@@ -1,11 +1,13 @@
 import type { startPayment } from '@neeljyot/domain/contracts/payments';
 import type { RequestOf } from '@neeljyot/domain/contracts/route';
 import type { Language } from '@neeljyot/domain/language';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Paise } from '@neeljyot/domain/money';
+import { and, eq } from 'drizzle-orm';
 
 import type { Context, ServerContext } from '../../context';
 import { bills } from '../../db/schema/bills';
 import { payments, type PaymentRow } from '../../db/schema/payments';
+import { statement } from '../../db/statement';
 import { roleTowards } from '../accounts/access';
 import { withAccountsLocked } from '../accounts/lock';
 import type { Create } from '../idempotency';
@@ -16,7 +18,7 @@ import { attemptById, pendingAttempts, type Attempt } from './attempts';
 import { checkAmount, duesOf, pendingInTheWay } from './dues';
 import { paymentPageFor } from './page';
 import { refreshOpenPayments } from './settle';
-import { PAGE_LIFE } from './verdict';
+import { canResumeAt } from './sql';
 import { paymentPending } from './words';
 
 type Order = RequestOf<typeof startPayment>['body'];
@@ -70,23 +72,27 @@ async function checkOrder(tx: Context, order: Order, payer: Payer): Promise<void
   }
 }
 
+const selectResumable = statement<
+  [
+    customerNo: string,
+    payerHash: string | null,
+    purposeId: string | null,
+    amount: Paise,
+    now: Date,
+  ],
+  { id: string }
+>(`
+  select id from payments p
+  where customer_no = $1 and payer_hash = $2
+    and coalesce(bill_id, service_request_id) is not distinct from $3
+    and amount = $4 and ${canResumeAt('$5')}`);
+
 /** The same payer, purpose and amount get their unused payment page back. */
-async function findResumable({ db, clock }: Context, order: Order, { payerHash }: Payer) {
-  if (!payerHash) return undefined;
-  const [unused] = await db
-    .select({ id: payments.id })
-    .from(payments)
-    .where(
-      and(
-        eq(payments.customerNo, order.customerNo),
-        eq(payments.status, 'initiated'),
-        gt(payments.createdAt, new Date(clock.now().getTime() - PAGE_LIFE)),
-        eq(payments.payerHash, payerHash),
-        eq(payments.amount, order.amount),
-        sql`${payments.billId} is not distinct from ${order.billId ?? null}`,
-        sql`${payments.serviceRequestId} is not distinct from ${order.serviceRequestId ?? null}`,
-      ),
-    );
+async function findResumable(tx: Context, order: Order, { payerHash }: Payer) {
+  const { customerNo, billId, serviceRequestId, amount } = order;
+  const purposeId = billId ?? serviceRequestId ?? null;
+  const now = tx.clock.now();
+  const [unused] = await selectResumable(tx, customerNo, payerHash, purposeId, amount, now);
   return unused?.id;
 }
 

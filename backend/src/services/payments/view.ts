@@ -15,7 +15,7 @@ import { statement } from '../../db/statement';
 import { checkRole } from '../accounts/access';
 import { BILL_IS_VISIBLE, OLDEST_BILL_FIRST } from '../accounts/sql';
 import { notFound } from '../refusal';
-import { PAGE_LIFE } from './verdict';
+import { canResumeAt, PAYMENT_DAY, PAYMENT_IS_VISIBLE } from './sql';
 
 const SUMMARY = `
   p.id, p.reference, p.customer_no as "customerNo", p.bill_id as "billId",
@@ -24,22 +24,14 @@ const SUMMARY = `
   p.amount, 'INR' as currency, p.status, p.channel, to_json(p.created_at) as "createdAt",
   to_json(p.paid_at) as "paidAt", p.receipt_no as "receiptNo", p.refund`;
 
-/** The Indian date on which `payments p` was paid or, failing that, started. */
-export const PAYMENT_DAY = `(coalesce(p.paid_at, p.created_at) at time zone interval '+05:30')::date`;
-
-/** Since the last sale. A counter payment from before it may have been imported after it. */
-const PAYMENT_IS_VISIBLE = `
-  p.created_at >= a.records_from
-  and ${PAYMENT_DAY} >= (a.records_from at time zone interval '+05:30')::date`;
-
 type Share = Omit<Payment['appliedTo'][number], 'billStatus'> & { total: Paise; paid: Paise };
 
 const selectPayment = statement<
-  [id: string, userId: string | null, oldestLivePage: Date],
+  [id: string, userId: string | null, now: Date],
   Omit<Payment, 'appliedTo'> & { role: Role | null; shares: Share[] }
 >(`
   select ${SUMMARY}, p.failure, a.name as "accountName", a.outstanding, l.role,
-    case when p.status = 'initiated' and p.created_at > $3 and (p.by_user_id is null or p.by_user_id = $2)
+    case when (p.by_user_id is null or p.by_user_id = $2) and ${canResumeAt('$3')}
       then p.page_url end as "redirectUrl",
     coalesce((select amount from credits where source_id = p.id), 0) as advance,
     coalesce((
@@ -65,8 +57,7 @@ export async function viewPayment(
   id: string,
   userId: string | null,
 ): Promise<Payment> {
-  const oldestLivePage = new Date(ctx.clock.now().getTime() - PAGE_LIFE);
-  const [found] = await selectPayment(ctx, id, userId, oldestLivePage);
+  const [found] = await selectPayment(ctx, id, userId, ctx.clock.now());
   if (!found) throw notFound();
   const { role, shares, ...payment } = found;
 

@@ -86,10 +86,12 @@ export async function acceptFee(tx: Context, requestId: string, paymentId: strin
     .returning();
   if (!submitted) return startRefund(tx, paymentId);
 
-  const { id: subjectId, customerNo, status } = submitted;
+  const { id: subjectId, customerNo, status, createdAt } = submitted;
   await addTimelineEntry(tx, { subjectId, status: 'fee_paid' });
   await addTimelineEntry(tx, { subjectId, status });
-  await announce(tx, [{ customerNo, audience: 'owner', kind: 'request', subjectId, status }]);
+  await announce(tx, [
+    { customerNo, audience: 'owner', kind: 'request', subjectId, status, createdAt },
+  ]);
 }
 
 /** Gives back whatever was paid for a request. Call it in the transaction that cancels it. */
