@@ -1,5 +1,4 @@
 import js from '@eslint/js';
-import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -33,6 +32,11 @@ const COLOUR_LITERAL = {
   selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
   message: 'Use a colour role from constants/colours.',
 };
+const UNTRANSLATED = {
+  selector:
+    'JSXText[value=/[A-Za-z]/], JSXAttribute[name.name=/^(title|subtitle|caption|hint|body|placeholder|.*[lL]abel)$/] > Literal[value=/[A-Za-z]/]',
+  message: 'Words come from the locale files.',
+};
 const NOT_IN_HERMES = {
   selector: 'MemberExpression[property.name=/^(toSorted|groupBy|Segmenter)$/]',
   message: 'Phones do not have this.',
@@ -63,22 +67,6 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }] },
   },
-  {
-    files: ['frontend/**/*.tsx'],
-    plugins: { i18next },
-    rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['title', 'subtitle', 'label', 'caption', 'hint', 'body', 'aria-label'],
-          },
-          words: { exclude: [/^\P{L}*$/u] },
-        },
-      ],
-    },
-  },
 
   mayNotImport(['domain/**'], [...APP, ...SERVER, 'node:*', 'react*', 'expo*']),
   mayNotImport(['backend/**'], APP),
@@ -106,6 +94,7 @@ export default defineConfig(
     ['frontend/{index,app.config}.ts', 'frontend/constants/colours.ts'],
     READS_ENVIRONMENT,
     COLOUR_LITERAL,
+    UNTRANSLATED,
     NOT_IN_HERMES,
   ),
 );

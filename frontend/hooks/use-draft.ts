@@ -17,7 +17,7 @@ export function useDraft<Values extends object>(
   const idempotencyKey = saved?.idempotencyKey ?? freshKey;
 
   return {
-    values: { ...blank, ...saved?.values } as Values,
+    values: { ...blank, ...saved?.values },
     idempotencyKey,
     isSaved: saved !== undefined,
     change: (changes: Partial<Values>) =>

@@ -4,7 +4,7 @@ import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { describeError, isRefusal } from '@/lib/api/errors';
 import { showError } from '@/lib/toast';
 
-export const queryClient: QueryClient = new QueryClient({
+export const queryClient = new QueryClient({
   defaultOptions: {
     // "always", so that a call made offline fails with a message rather than waiting unseen.
     queries: {
