@@ -1,6 +1,6 @@
 import {
-  BottomTabBarHeightCallbackContext,
-  BottomTabBarHeightContext,
+  TabBarLayoutCallbackContext,
+  TabBarLayoutContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
@@ -21,17 +21,14 @@ const TABS = [
 ] as const;
 
 /** Zero on a screen outside the tabs. */
-export const useTabBarHeight = () => use(BottomTabBarHeightContext) ?? 0;
+export const useTabBarHeight = () => use(TabBarLayoutContext)?.height ?? 0;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWords();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const reportLayout = use(TabBarLayoutCallbackContext);
 
   return (
-    <View
-      role="navigation"
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-    >
+    <View role="navigation" onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ route: name, label, icon }) => {
           const route = state.routes.find((each) => each.name === name);
