@@ -21,6 +21,15 @@ export function historyYears(today: IsoDate): [FinancialYear, FinancialYear] {
   return [current, current - 1];
 }
 
+/** The days of one year of History, or of both. For any other year it ends before it starts. */
+export function historySpan(today: IsoDate, year?: FinancialYear): { from: IsoDate; to: IsoDate } {
+  const [current, previous] = historyYears(today);
+  return {
+    from: financialYearSpan(Math.max(year ?? previous, previous)).from,
+    to: financialYearSpan(Math.min(year ?? current, current)).to,
+  };
+}
+
 /** "2025–26" */
 export function formatFinancialYear(year: FinancialYear): string {
   return `${year}–${String(year + 1).slice(-2)}`;

@@ -2,11 +2,7 @@ import { billStatus } from '@neeljyot/domain/bills';
 import { maskName } from '@neeljyot/domain/contact';
 import type { Payment, PaymentSummary } from '@neeljyot/domain/contracts/payments';
 import type { IsoDate } from '@neeljyot/domain/dates';
-import {
-  financialYearSpan,
-  historyYears,
-  type FinancialYear,
-} from '@neeljyot/domain/financial-year';
+import { historySpan, type FinancialYear } from '@neeljyot/domain/financial-year';
 import type { Paise } from '@neeljyot/domain/money';
 import type { Role } from '@neeljyot/domain/vocabulary';
 
@@ -85,8 +81,6 @@ export async function paymentHistory(
   ctx: Context,
   { customerNo, role, fy }: { customerNo: string; role: Role; fy?: FinancialYear },
 ): Promise<PaymentSummary[]> {
-  const [current, previous] = historyYears(today(ctx));
-  const { from } = financialYearSpan(Math.max(fy ?? previous, previous));
-  const { to } = financialYearSpan(Math.min(fy ?? current, current));
+  const { from, to } = historySpan(today(ctx), fy);
   return selectHistory(ctx, customerNo, role, from, to);
 }

@@ -1,0 +1,30 @@
+import type { BillDetail } from '@neeljyot/domain/contracts/bills';
+import { formatMoney } from '@neeljyot/domain/money';
+import { sum } from '@neeljyot/domain/numbers';
+import { router } from 'expo-router';
+
+import { RowsCard } from '@/components/ui/Card';
+import { LinkRow, Row } from '@/components/ui/Row';
+import { PAYMENT_LOOKS } from '@/constants/looks';
+import { useWords } from '@/hooks/use-words';
+
+export function BillPayments({ bill: { paid, payments } }: { bill: BillDetail }) {
+  const { t, dates } = useWords();
+  if (paid === 0) return null;
+  const fromCredit = paid - sum(payments.map(({ amount }) => amount));
+  return (
+    <RowsCard caption={t('bills.payments')}>
+      {payments.map(({ id, paidOn, channel, amount }) => (
+        <LinkRow
+          key={id}
+          {...PAYMENT_LOOKS.success}
+          label={dates.date(paidOn)}
+          hint={t(`bills.channel.${channel}`)}
+          value={formatMoney(amount)}
+          onPress={() => router.navigate(`/payments/${id}`)}
+        />
+      ))}
+      {fromCredit > 0 && <Row label={t('bills.fromCredit')} value={formatMoney(fromCredit)} />}
+    </RowsCard>
+  );
+}
