@@ -55,6 +55,17 @@ CREATE TABLE "bills" (
 	CONSTRAINT "bills_bill_no_unique" UNIQUE("bill_no")
 );
 --> statement-breakpoint
+CREATE TABLE "stations" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"hours" text DEFAULT '' NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"withdrawn_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "exceptions" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "exceptions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"kind" text NOT NULL,
@@ -64,6 +75,11 @@ CREATE TABLE "exceptions" (
 	"raised_at" timestamp with time zone NOT NULL,
 	"resolved_at" timestamp with time zone,
 	CONSTRAINT "exceptions_kind_subject_unique" UNIQUE("kind","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_versions" (
+	"feed" text PRIMARY KEY NOT NULL,
+	"version" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (

@@ -3,6 +3,7 @@ import { billsImport } from '../services/imports/bills';
 import type { Importer } from '../services/imports/importer';
 import { paymentsImport } from '../services/imports/payments';
 import { ratesImport } from '../services/imports/rates';
+import { stationsImport } from '../services/imports/stations';
 
 export const IMPORTERS: Importer[] = [
   // In the order that a new utility loads them.
@@ -10,4 +11,5 @@ export const IMPORTERS: Importer[] = [
   accountsImport,
   billsImport,
   paymentsImport,
+  stationsImport,
 ];

@@ -1,5 +1,6 @@
 import { accountsRouter } from './accounts';
 import { authRouter } from './auth';
+import { cngRouter } from './cng';
 import { healthRouter } from './health';
 import { paymentReturnRouter } from './payment-return';
 import { paymentsRouter } from './payments';
@@ -11,4 +12,5 @@ export const ROUTERS: Router[] = [
   accountsRouter,
   paymentsRouter,
   paymentReturnRouter,
+  cngRouter,
 ];

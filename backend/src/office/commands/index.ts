@@ -6,6 +6,7 @@ import { exportCommand } from './export';
 import { importCommand } from './import';
 import { listCommand } from './list';
 import { reconcileCommand } from './reconcile';
+import { stationsCommand } from './stations';
 import { verifyCommand } from './verify';
 
 export const COMMANDS: OfficeCommand[] = [
@@ -16,4 +17,5 @@ export const COMMANDS: OfficeCommand[] = [
   verifyCommand,
   exceptionsCommand,
   reconcileCommand,
+  stationsCommand,
 ];

@@ -1,9 +1,11 @@
 import type { Report } from '../report';
 import { actionsReport } from './actions';
 import { paymentsReport } from './payments';
+import { stationsReport } from './stations';
 
 export const REPORTS: Report[] = [
   // In the order that --help shows them.
   paymentsReport,
   actionsReport,
+  stationsReport,
 ];

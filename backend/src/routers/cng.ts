@@ -1,0 +1,10 @@
+import { listStations } from '@neeljyot/domain/contracts/cng';
+
+import { listedStations } from '../services/cng/stations';
+import { feedSender } from './support/feed';
+import type { Router } from './support/mount';
+
+export const cngRouter: Router = ({ route, ctx }) => {
+  const sendStations = feedSender(ctx, 'stations', listStations);
+  route(listStations, ({ reply }) => sendStations(reply, () => listedStations(ctx)));
+};

@@ -1,0 +1,54 @@
+import { MINUTE, SECOND } from '@neeljyot/domain/dates';
+import type { Point } from '@neeljyot/domain/geo/point';
+import { useQuery } from '@tanstack/react-query';
+import * as Location from 'expo-location';
+
+const LONGEST_WAIT = 15 * SECOND;
+const STILL_TRUE_FOR = MINUTE;
+
+/** `blocked` is a refusal that only the phone's settings can undo. */
+type Trouble = 'denied' | 'blocked' | 'unavailable';
+
+interface Finding {
+  position?: Point;
+  trouble?: Trouble;
+}
+
+const findingOf = (fix: Location.LocationObject | null): Finding =>
+  fix
+    ? { position: { lat: fix.coords.latitude, lng: fix.coords.longitude } }
+    : { trouble: 'unavailable' };
+
+const WAYS = {
+  async lastKnown(): Promise<Finding> {
+    const { granted } = await Location.getForegroundPermissionsAsync();
+    return granted ? findingOf(await Location.getLastKnownPositionAsync()) : { trouble: 'denied' };
+  },
+
+  async current(): Promise<Finding> {
+    const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
+    if (!granted) return { trouble: canAskAgain ? 'denied' : 'blocked' };
+    const recent = await Location.getLastKnownPositionAsync({ maxAge: STILL_TRUE_FOR });
+    if (recent) return findingOf(recent);
+    // Indoors a fix may never come, and the library has no time limit of its own.
+    const givenUp = new Promise<null>((resolve) => setTimeout(() => resolve(null), LONGEST_WAIT));
+    return findingOf(await Promise.race([Location.getCurrentPositionAsync(), givenUp]));
+  },
+};
+
+/**
+ * Where the phone is. It is never saved or sent anywhere. `lastKnown` neither asks permission nor
+ * waits for a fix; `current` does both.
+ */
+export function usePosition(way: keyof typeof WAYS, isWanted = true) {
+  const { data, isFetching, refetch } = useQuery({
+    queryKey: ['public', 'position', way],
+    queryFn: () => WAYS[way]().catch(() => findingOf(null)),
+    enabled: isWanted,
+    staleTime: 0,
+    // Closing the permission dialog counts as a return to the app, and must not open it again.
+    refetchOnWindowFocus: ({ state }) => state.data?.position !== undefined,
+    refetchOnReconnect: false,
+  });
+  return { ...data, isLocating: isFetching, locate: () => void refetch() };
+}
