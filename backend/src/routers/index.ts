@@ -1,5 +1,6 @@
 import { accountsRouter } from './accounts';
 import { authRouter } from './auth';
+import { billsRouter } from './bills';
 import { cngRouter } from './cng';
 import { healthRouter } from './health';
 import { paymentReturnRouter } from './payment-return';
@@ -10,6 +11,7 @@ export const ROUTERS: Router[] = [
   healthRouter,
   authRouter,
   accountsRouter,
+  billsRouter,
   paymentsRouter,
   paymentReturnRouter,
   cngRouter,
