@@ -192,6 +192,7 @@ CREATE TABLE "timeline_entries" (
 	"subject_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"note" text,
+	"date" date,
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -202,7 +203,9 @@ CREATE TABLE "updates" (
 	"kind" text NOT NULL,
 	"subject_id" uuid NOT NULL,
 	"status" text NOT NULL,
+	"reference" text,
 	"amount" bigint,
+	"date" date,
 	"created_at" timestamp with time zone NOT NULL,
 	"read_at" timestamp with time zone
 );

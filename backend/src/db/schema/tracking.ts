@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, paise, serialId } from '../columns';
 import { ownedByUser } from './users';
@@ -11,6 +11,8 @@ export const timelineEntries = pgTable(
     subjectId: uuid().notNull(),
     status: text().notNull(),
     note: text(),
+    /** The day of the visit that this entry set or asked for. */
+    date: date(),
     at: instant().notNull(),
   },
   (table) => [index().on(table.subjectId)],
@@ -26,7 +28,9 @@ export const updates = pgTable(
     kind: text({ enum: ['bill', 'payment', 'request', 'complaint'] }).notNull(),
     subjectId: uuid().notNull(),
     status: text().notNull(),
+    reference: text(),
     amount: paise(),
+    date: date(),
     createdAt: instant().notNull(),
     readAt: instant(),
   },
