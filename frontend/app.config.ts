@@ -19,6 +19,14 @@ export default (): ExpoConfig => ({
     'expo-router',
     'expo-secure-store',
     [
+      'expo-image-picker',
+      {
+        cameraPermission: 'To photograph your meter, or a fault that you are reporting.',
+        photosPermission: 'To send a photo of your meter, or of a fault that you are reporting.',
+        microphonePermission: false,
+      },
+    ],
+    [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: BRAND },
     ],

@@ -159,6 +159,17 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_positive" CHECK (amount > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"uploaded_by" uuid,
+	"erased_with" uuid,
+	"digest" text NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	"uploaded_at" timestamp with time zone NOT NULL,
+	"is_attached" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "photos_once_a_user" UNIQUE("uploaded_by","digest")
+);
+--> statement-breakpoint
 CREATE TABLE "rates" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"code" text NOT NULL,
@@ -242,6 +253,8 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_customer_no_accounts_customer_no
 ALTER TABLE "payments" ADD CONSTRAINT "payments_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_service_request_id_service_requests_id_fk" FOREIGN KEY ("service_request_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_erased_with_users_id_fk" FOREIGN KEY ("erased_with") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "updates" ADD CONSTRAINT "updates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -258,6 +271,8 @@ CREATE INDEX "payments_open" ON "payments" USING btree ("customer_no") WHERE sta
 CREATE INDEX "payments_ask_at_index" ON "payments" USING btree ("ask_at") WHERE ask_at is not null;--> statement-breakpoint
 CREATE INDEX "payments_service_request_id_index" ON "payments" USING btree ("service_request_id") WHERE service_request_id is not null;--> statement-breakpoint
 CREATE INDEX "payments_by_user_id_index" ON "payments" USING btree ("by_user_id") WHERE by_user_id is not null;--> statement-breakpoint
+CREATE INDEX "photos_erased_with_index" ON "photos" USING btree ("erased_with");--> statement-breakpoint
+CREATE INDEX "photos_unattached" ON "photos" USING btree ("uploaded_at") WHERE not is_attached;--> statement-breakpoint
 CREATE INDEX "service_requests_customer_no_index" ON "service_requests" USING btree ("customer_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "service_requests_one_open" ON "service_requests" USING btree ("customer_no","type") WHERE status not in ('completed', 'cancelled');--> statement-breakpoint
 CREATE INDEX "timeline_entries_subject_id_index" ON "timeline_entries" USING btree ("subject_id");--> statement-breakpoint

@@ -35,4 +35,5 @@ export const cachedFiles: FileStore = {
     const doomed = (await savedPaths()).filter((saved) => `${saved}/`.startsWith(`${path}/`));
     for (const saved of doomed) await (await open()).delete(urlOf(saved));
   },
+  removeTemporary: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
 };

@@ -1,7 +1,7 @@
 /** A plain HTTP client that knows nothing of the contracts, so tests see what is on the wire. */
 export function httpClient(baseUrl: string, headers: Record<string, string> = {}) {
   async function send(method: string, path: string, body?: unknown) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof Uint8Array);
     const response = await fetch(baseUrl + path, {
       method,
       headers: { ...(isJson && { 'content-type': 'application/json' }), ...headers },

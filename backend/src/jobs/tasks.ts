@@ -2,6 +2,7 @@ import type { ServerContext } from '../context';
 import { deliver, deliveryJob } from '../services/messages';
 import { sweepPayments } from '../services/payments/follow-up';
 import { refundJob, sendRefund } from '../services/payments/refunds';
+import { sweepPhotos } from '../services/photos/store';
 import type { Job } from '../services/queue';
 
 export interface Task {
@@ -21,4 +22,5 @@ export const TASKS: Task[] = [
   handle(deliveryJob, deliver),
   handle(refundJob, sendRefund),
   { name: 'sweep_payments', run: sweepPayments, schedule: '* * * * *' },
+  { name: 'sweep_photos', run: sweepPhotos, schedule: '20 * * * *' },
 ];

@@ -51,6 +51,7 @@ async function send(contract: Contract, { params = {}, query, body, idempotencyK
       responseType: contract.response ? 'json' : 'arraybuffer',
       headers: {
         Authorization: token && `Bearer ${token}`,
+        'Content-Type': body instanceof Uint8Array ? 'application/octet-stream' : undefined,
         'Accept-Language': language,
         'X-Device-Id': deviceId,
         'Idempotency-Key': idempotencyKey,

@@ -33,4 +33,7 @@ export const documentFiles: FileStore = {
     const entry = path.includes('/') ? fileAt(path) : new Directory(root(), path);
     if (entry.exists) entry.delete();
   },
+  async removeTemporary(uri) {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  },
 };

@@ -9,4 +9,6 @@ export interface FileStore {
   folders(): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
+  /** Removes a copy that the camera or a library left in the app's cache, where no wipe looks. */
+  removeTemporary(uri: string): Promise<void>;
 }

@@ -6,6 +6,7 @@ import Papa from 'papaparse';
 
 import { counted } from '../../services/office-refusal';
 import { printable, type OfficeCommand } from '../command';
+import { withPhotosBeside } from '../photos';
 import { textRows, type Report } from '../report';
 
 // Without it, Excel reads Gujarati as Western text.
@@ -41,11 +42,12 @@ export const exportCommand =
         .argument('[file]', 'where to write, in place of standard output');
       for (const option of kind.options ?? []) command.addOption(option);
       command.action(async (file: string | undefined, options: unknown) => {
+        const source = file ? withPhotosBeside(file, kind) : kind;
         let count = 0;
         async function* csv() {
           yield BYTE_ORDER_MARK;
           const waiting: string[][] = [kind.columns];
-          for await (const row of textRows(ctx, kind, options)) {
+          for await (const row of textRows(ctx, source, options)) {
             if (++count % ROWS_A_WRITE === 0) yield csvLines(waiting.splice(0));
             waiting.push(row.map(printable));
           }
