@@ -75,13 +75,13 @@ const SAME_GAS = `
       s.open_reading = b.open_reading
       or s.open_reading < b.close_reading and b.open_reading < s.close_reading))`;
 
-const isNew = (bill: string) => `not exists (select from bills where bill_no = ${bill}.bill_no)`;
+const IS_NEW = 'not exists (select from bills where bill_no = s.bill_no)';
 
 const BILLED_ALREADY = `
   select s.line, 'periodFrom',
     format('it overlaps bill %s, which already charges for this gas. Void that one first', b.bill_no)
   from staged s join bills b on ${SAME_GAS}
-  where b.source = 'system' and b.voided_at is null and ${isNew('s')}`;
+  where b.source = 'system' and b.voided_at is null and ${IS_NEW}`;
 
 const TOO_MANY_FOR_ONE_ACCOUNT = `
   select min(line), 'customerNo',
@@ -89,14 +89,16 @@ const TOO_MANY_FOR_ONE_ACCOUNT = `
   from staged group by customer_no having count(*) > ${MOST_BILLS_AN_ACCOUNT}`;
 
 const BILLED_TWICE_IN_FILE = `
-  select s.line, 'periodFrom',
-    format('it overlaps bill %s on line %s, which charges for the same gas', b.bill_no, b.line)
-  from staged s cross join lateral (
-    select bill_no, line from staged b where ${SAME_GAS} and b.line < s.line and ${isNew('b')} limit 1
-  ) b
-  where s.customer_no in (
+  with sibling as materialized (
+    select line, bill_no, customer_no, period_from, period_to, open_reading, close_reading, scm, total
+    from staged s
+    where ${IS_NEW} and customer_no in (
       select customer_no from staged group by 1 having count(*) between 2 and ${MOST_BILLS_AN_ACCOUNT})
-    and ${isNew('s')}`;
+  )
+  select s.line, 'periodFrom',
+    format('it overlaps the bill on line %s, which charges for the same gas', min(b.line))
+  from sibling s join sibling b on b.line < s.line and ${SAME_GAS}
+  group by s.line`;
 
 // After a rollover or a new meter, all that the dial shows is part of what was used.
 const DIAL_RUNS_BACKWARDS = `

@@ -1,7 +1,8 @@
 import { billStatus } from '@neeljyot/domain/bills';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import type { BillRow } from '../../db/schema/bills';
+import { bills, type BillRow } from '../../db/schema/bills';
 import { statement } from '../../db/statement';
 import { withAccountsLocked } from '../accounts/lock';
 import { BILL_IS_VISIBLE } from '../accounts/sql';
@@ -16,9 +17,16 @@ export const BILL_OVERLAP = 'bill_overlap';
 // One look in the index for each row. As an anti-join it could read every bill for every batch.
 const IS_NEW = '(select true from bills where bill_no = s.bill_no) is null';
 
-const accountsWithNewBills = statement<unknown[], { customerNo: string }>(`
-  select distinct customer_no as "customerNo" from staged s
-  where customer_no between $1 and $2 and ${IS_NEW}`);
+/** One column as one JSON value: far less garbage than an object for each row. */
+function listOf(query: string) {
+  const run = statement<unknown[], { list: string[] | null }>(
+    `with found (value) as (${query}) select json_agg(value) as list from found`,
+  );
+  return async (tx: Context, ...values: unknown[]) => (await run(tx, ...values))[0]?.list ?? [];
+}
+
+const accountsWithNewBills = listOf(`
+  select distinct customer_no from staged s where customer_no between $1 and $2 and ${IS_NEW}`);
 
 interface Overlap {
   line: number;
@@ -42,7 +50,7 @@ const overlapsWithSelfBills = statement<unknown[], Overlap>(`
     and ${IS_NEW}
   order by s.scm desc`);
 
-const insertBills = statement<unknown[], Pick<BillRow, 'id' | 'billNo'>>(`
+const insertBills = listOf(`
   insert into bills (
     bill_no, customer_no, period_from, period_to, issued_on, due_date,
     open_reading, close_reading, scm, lines, total, source, created_at)
@@ -51,7 +59,7 @@ const insertBills = statement<unknown[], Pick<BillRow, 'id' | 'billNo'>>(`
   from staged s
   where customer_no between $1 and $2 and bill_no <> all ($3)
     and ${IS_NEW}
-  returning id, bill_no as "billNo"`);
+  returning id`);
 
 const closeOverlaps = statement<unknown[]>(`
   update exceptions set resolved_at = $3
@@ -79,11 +87,23 @@ async function holdBack(tx: Context, overlaps: Overlap[], summary: Summary): Pro
   return [...held.keys()];
 }
 
+async function replaceSelfBills(tx: Context, overlaps: Overlap[], summary: Summary) {
+  for (const { line, billNo, selfId, selfNo } of overlaps) {
+    const [booked] = await tx.db
+      .select({ id: bills.id })
+      .from(bills)
+      .where(eq(bills.billNo, billNo));
+    if (!booked) continue;
+    await reverseBill(tx, selfId, booked.id);
+    summary.note(`line ${line}: bill ${billNo} replaces self bill ${selfNo}`);
+  }
+}
+
 async function announceBills(tx: Context, ids: string[]) {
-  const bills = await billsWithReaders(tx, ids);
+  const news = await billsWithReaders(tx, ids);
   await announce(
     tx,
-    bills.map((bill) => ({
+    news.map((bill) => ({
       customerNo: bill.customerNo,
       audience: 'member',
       kind: 'bill',
@@ -97,7 +117,7 @@ async function announceBills(tx: Context, ids: string[]) {
 /** Books one batch of checked bills. Those that are known already are passed over. */
 export async function bookBills(ctx: Context, { first, last, size }: Span, summary: Summary) {
   summary.count('added', 0);
-  const customerNos = (await accountsWithNewBills(ctx, first, last)).map((row) => row.customerNo);
+  const customerNos = await accountsWithNewBills(ctx, first, last);
   if (customerNos.length === 0) return summary.count('unchanged', size);
 
   await withAccountsLocked(ctx, customerNos, async (tx) => {
@@ -105,17 +125,10 @@ export async function bookBills(ctx: Context, { first, last, size }: Span, summa
     const overlaps = await overlapsWithSelfBills(tx, first, last);
     const held = await holdBack(tx, overlaps, summary);
     const added = await insertBills(tx, first, last, held, now);
-    const ids = added.map(({ id }) => id);
-    await postBills(tx, ids);
-
-    for (const { line, billNo, selfId, selfNo } of overlaps) {
-      const replacement = added.find((bill) => bill.billNo === billNo);
-      if (!replacement) continue;
-      await reverseBill(tx, selfId, replacement.id);
-      summary.note(`line ${line}: bill ${billNo} replaces self bill ${selfNo}`);
-    }
+    await postBills(tx, added);
+    await replaceSelfBills(tx, overlaps, summary);
     await closeOverlaps(tx, first, last, now);
-    await announceBills(tx, ids);
+    await announceBills(tx, added);
 
     summary.count('added', added.length);
     summary.count('unchanged', size - added.length - held.length);
