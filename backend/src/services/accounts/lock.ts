@@ -18,8 +18,8 @@ export function withAccountsLocked<Ctx extends Context, Result>(
   work: (tx: Ctx) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(ctx, async (tx) => {
-    const locked = await lock(tx, customerNos);
-    if (locked.length < new Set(customerNos).size) throw notFound();
+    const found = (await lock(tx, customerNos)).length;
+    if (found < new Set(customerNos).size) throw notFound();
     return work(tx);
   });
 }

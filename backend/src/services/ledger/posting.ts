@@ -19,21 +19,23 @@ const APPEND = `
     update accounts a set outstanding = a.outstanding + moved.amount
     from (select customer_no, sum(amount) as amount from posted group by customer_no) moved
     where a.customer_no = moved.customer_no
-    returning a.customer_no
   )`;
 
+// `is true` keeps this a hashed look-up. As a join, stale statistics make it compare every pair.
 const KEEP_AS_CREDIT = `
   credited as (
     insert into credits (source_id, customer_no, named_bill_id, amount, received_at)
-    select id, posted.customer_no, named_bill_id, -posted.amount, received_at
-    from posted join source on source.id = posted.source_id
-    where posted.amount < 0
+    select id, customer_no, named_bill_id, -amount, received_at from source
+    where amount < 0 and (id in (select source_id from posted)) is true
   )`;
 
 interface Touched {
   customerNo: string;
 }
-const TOUCHED_ACCOUNTS = 'select customer_no as "customerNo" from balances';
+/** Those that may now have credit to spend. */
+const TOUCHED_ACCOUNTS = `
+  select distinct customer_no as "customerNo" from posted
+  where amount < 0 or (select true from credits where customer_no = posted.customer_no limit 1)`;
 
 const appendBills = batchStatement<[ids: readonly string[], now: Date], Touched>(`
   with source as (

@@ -53,6 +53,7 @@ function sharesOf({ credits, openBills }: Position) {
 
 /** Leaves no account with both unspent credit and an unpaid bill. */
 export async function spendCredit(tx: Context, customerNos: string[]): Promise<void> {
+  if (customerNos.length === 0) return;
   const shares = (await selectPositions(tx, customerNos)).flatMap(sharesOf);
   if (shares.length > 0) await writeShares(tx, JSON.stringify(shares));
 }
