@@ -14,6 +14,6 @@ export function wordLine(line: ChargeLine, scm: number, language: Language) {
   const { code, price } = line;
   if (price === undefined) return { label };
   if (code === 'gas') return { label, hint: `${formatNumber(scm)} SCM × ${formatPrice(price)}` };
-  const lacksPercent = code === 'tax' && !label.includes('%');
+  const lacksPercent = (code === 'tax' || code === 'fee_tax') && !label.includes('%');
   return { label: lacksPercent ? `${label} ${formatNumber(price, PRICE_DECIMALS)}%` : label };
 }

@@ -2,23 +2,13 @@ import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
-import Papa from 'papaparse';
-
 import { counted } from '../../services/office-refusal';
+import { BYTE_ORDER_MARK, csvLines } from '../../services/tables/csv-writer';
 import { printable, type OfficeCommand } from '../command';
 import { withPhotosBeside } from '../photos';
 import { textRows, type Report } from '../report';
 
-// Without it, Excel reads Gujarati as Western text.
-const BYTE_ORDER_MARK = '\uFEFF';
-// A negative amount is the one such start that must stay as it is.
-const FORMULA = /^(?!-\d+(\.\d+)?$)\s*[=+\-@\t]/;
-// A spreadsheet that splits at these would otherwise start a new cell, and perhaps a formula, there.
-const OTHER_DELIMITERS = /[;\t]/;
 const ROWS_A_WRITE = 500;
-
-const csvLines = (rows: string[][]) =>
-  `${Papa.unparse(rows, { escapeFormulae: FORMULA, quotes: (value: string) => OTHER_DELIMITERS.test(value) })}\r\n`;
 
 /** The file appears whole or not at all, and only its owner can read it. */
 async function save(text: AsyncIterable<string>, file: string) {
