@@ -159,6 +159,30 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_positive" CHECK (amount > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "contact_changes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "contact_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_no" text NOT NULL,
+	"kind" text NOT NULL,
+	"old_value" text,
+	"new_value" text,
+	"reason" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "guest_invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"customer_no" text NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"target" text NOT NULL,
+	"status" text NOT NULL,
+	"guest_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"accepted_at" timestamp with time zone,
+	"ended_at" timestamp with time zone,
+	CONSTRAINT "guest_invites_customerNo_target_unique" UNIQUE("customer_no","target")
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"uploaded_by" uuid,
@@ -253,6 +277,10 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_customer_no_accounts_customer_no
 ALTER TABLE "payments" ADD CONSTRAINT "payments_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_service_request_id_service_requests_id_fk" FOREIGN KEY ("service_request_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_changes" ADD CONSTRAINT "contact_changes_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guest_invites" ADD CONSTRAINT "guest_invites_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guest_invites" ADD CONSTRAINT "guest_invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guest_invites" ADD CONSTRAINT "guest_invites_guest_id_users_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_erased_with_users_id_fk" FOREIGN KEY ("erased_with") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -271,6 +299,9 @@ CREATE INDEX "payments_open" ON "payments" USING btree ("customer_no") WHERE sta
 CREATE INDEX "payments_ask_at_index" ON "payments" USING btree ("ask_at") WHERE ask_at is not null;--> statement-breakpoint
 CREATE INDEX "payments_service_request_id_index" ON "payments" USING btree ("service_request_id") WHERE service_request_id is not null;--> statement-breakpoint
 CREATE INDEX "payments_by_user_id_index" ON "payments" USING btree ("by_user_id") WHERE by_user_id is not null;--> statement-breakpoint
+CREATE INDEX "guest_invites_target_index" ON "guest_invites" USING btree ("target");--> statement-breakpoint
+CREATE INDEX "guest_invites_guest_id_index" ON "guest_invites" USING btree ("guest_id");--> statement-breakpoint
+CREATE INDEX "guest_invites_invited_by_index" ON "guest_invites" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "photos_erased_with_index" ON "photos" USING btree ("erased_with");--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("uploaded_at") WHERE not is_attached;--> statement-breakpoint
 CREATE INDEX "service_requests_customer_no_index" ON "service_requests" USING btree ("customer_no");--> statement-breakpoint

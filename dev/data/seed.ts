@@ -5,6 +5,7 @@ import { addDays, type IsoDate } from '@neeljyot/domain/dates';
 
 import { SAMPLE_ACCOUNTS } from './accounts';
 import { sampleBilling } from './billing';
+import { inviteSampleGuests } from './guests';
 import { load } from './load';
 import { accountsOwnedBy, SAMPLE_LOGINS } from './logins';
 import { sampleRates } from './rates';
@@ -46,6 +47,7 @@ async function seed(ctx: Context, day: IsoDate) {
     histories.flatMap((cycles) => cycles.slice(1)),
   );
   await linkOwners(ctx);
+  await inviteSampleGuests(ctx);
   // The latest bills come after the links, so that they are news to their owners.
   await loadBilling(
     ctx,

@@ -2,15 +2,19 @@ import { accountsRouter } from './accounts';
 import { authRouter } from './auth';
 import { billsRouter } from './bills';
 import { cngRouter } from './cng';
+import { guestsRouter } from './guests';
 import { healthRouter } from './health';
 import { paymentReturnRouter } from './payment-return';
 import { paymentsRouter } from './payments';
+import { peopleRouter } from './people';
 import type { Router } from './support/mount';
 
 export const ROUTERS: Router[] = [
   healthRouter,
   authRouter,
   accountsRouter,
+  guestsRouter,
+  peopleRouter,
   billsRouter,
   paymentsRouter,
   paymentReturnRouter,

@@ -21,3 +21,8 @@ export function defineJob<Payload>(name: string, attempts = 12): Job<Payload> {
     },
   };
 }
+
+/** The queue would keep a job that has had its last try, and its payload, for ever. */
+export const dropAbandoned = statement<[name: string]>(`
+  select 1 from graphile_worker.complete_jobs(array(
+    select id from graphile_worker.jobs where task_identifier = $1 and attempts >= max_attempts))`);

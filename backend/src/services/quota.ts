@@ -29,7 +29,7 @@ export function tooManyTries(wait: number): Refusal {
 
 /**
  * Counts one use by `who`, across all servers, and refuses past the limit.
- * Call it outside a transaction: a rollback would give the use back.
+ * A rollback gives the use back, so call it outside a transaction to count failed tries too.
  */
 export async function spendQuota(ctx: ServerContext, quota: Quota, who: string): Promise<void> {
   const limiter = new RateLimiterPostgres({

@@ -6,6 +6,7 @@ import { exportCommand } from './export';
 import { importCommand } from './import';
 import { listCommand } from './list';
 import { reconcileCommand } from './reconcile';
+import { releaseCommand } from './release';
 import { stationsCommand } from './stations';
 import { verifyCommand } from './verify';
 
@@ -17,5 +18,6 @@ export const COMMANDS: OfficeCommand[] = [
   verifyCommand,
   exceptionsCommand,
   reconcileCommand,
+  releaseCommand,
   stationsCommand,
 ];

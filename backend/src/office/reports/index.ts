@@ -1,11 +1,13 @@
 import type { Report } from '../report';
 import { actionsReport } from './actions';
+import { contactsReport } from './contacts';
 import { paymentsReport } from './payments';
 import { stationsReport } from './stations';
 
 export const REPORTS: Report[] = [
   // In the order that --help shows them.
   paymentsReport,
+  contactsReport,
   actionsReport,
   stationsReport,
 ];

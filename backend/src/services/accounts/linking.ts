@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context, ServerContext } from '../../context';
 import { accountLinks } from '../../db/schema/accounts';
 import { issueCode, redeemCode, type Challenge } from '../auth/codes';
+import { withUserLocked } from '../auth/lock';
 import { spentCode } from '../auth/words';
 import { deliver } from '../messages';
 import { findAccount, getAccount } from './find';
@@ -39,12 +40,14 @@ export async function startLink(
 export async function finishLink(ctx: ServerContext, claim: Claim, code: string) {
   const provenMobile = (await findAccount(ctx, claim.customerNo))?.registeredMobile ?? '';
   await redeemCode(ctx, challengeFor(claim, provenMobile), code);
-  await withAccountsLocked(ctx, [claim.customerNo], async (tx) => {
-    // The office may have released the account to another mobile in the meantime.
-    const { registeredMobile } = await getAccount(tx, claim.customerNo);
-    if (registeredMobile !== provenMobile) throw spentCode();
-    await makeOwner(tx, claim);
-  });
+  await withUserLocked(ctx, claim.userId, (outer) =>
+    withAccountsLocked(outer, [claim.customerNo], async (tx) => {
+      // The office may have released the account to another mobile in the meantime.
+      const { registeredMobile } = await getAccount(tx, claim.customerNo);
+      if (registeredMobile !== provenMobile) throw spentCode();
+      await makeOwner(tx, claim);
+    }),
+  );
 }
 
 export async function makeOwner({ db, clock }: Context, claim: Claim) {

@@ -22,6 +22,7 @@ export const accountsOf = statement<[userId: string], Account>(`
     (
       select json_build_object('id', p.id, 'amount', p.amount) from payments p
       where p.customer_no = a.customer_no and p.status = 'pending' and p.service_request_id is null
+        and p.created_at >= a.records_from
       order by p.created_at desc limit 1
     ) as "pendingPayment"
   from account_links l

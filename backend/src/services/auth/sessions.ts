@@ -3,7 +3,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { User } from '@neeljyot/domain/contracts/auth';
 import { DAY } from '@neeljyot/domain/dates';
 import type { Role } from '@neeljyot/domain/vocabulary';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { sessions } from '../../db/schema/users';
@@ -24,6 +24,12 @@ export async function openSession({ db, clock }: Context, userId: string): Promi
 
 export async function closeSession({ db }: Context, token: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
+export async function closeOtherSessions({ db }: Context, userId: string, keptToken: string) {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, hashToken(keptToken))));
 }
 
 const selectCaller = statement<
