@@ -2,6 +2,7 @@ import type { ServerContext } from '../context';
 import { deliver, deliveryJob } from '../services/messages';
 import { sweepPayments } from '../services/payments/follow-up';
 import { refundJob, sendRefund } from '../services/payments/refunds';
+import { erasePersonalData } from '../services/people/deletion';
 import { sweepPhotos } from '../services/photos/store';
 import type { Job } from '../services/queue';
 
@@ -23,4 +24,5 @@ export const TASKS: Task[] = [
   handle(refundJob, sendRefund),
   { name: 'sweep_payments', run: sweepPayments, schedule: '* * * * *' },
   { name: 'sweep_photos', run: sweepPhotos, schedule: '20 * * * *' },
+  { name: 'erase_personal_data', run: erasePersonalData, schedule: '30 20 * * *' },
 ];
