@@ -2,6 +2,7 @@ import { accountsRouter } from './accounts';
 import { authRouter } from './auth';
 import { billsRouter } from './bills';
 import { cngRouter } from './cng';
+import { consumptionRouter } from './consumption';
 import { guestsRouter } from './guests';
 import { healthRouter } from './health';
 import { paymentReturnRouter } from './payment-return';
@@ -16,6 +17,7 @@ export const ROUTERS: Router[] = [
   guestsRouter,
   peopleRouter,
   billsRouter,
+  consumptionRouter,
   paymentsRouter,
   paymentReturnRouter,
   cngRouter,
