@@ -87,14 +87,15 @@ export function IconButton({
   label,
   onPress,
   isBusy,
-}: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'> & { icon: IconName }) {
+  isDisabled,
+}: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy' | 'isDisabled'> & { icon: IconName }) {
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isDisabled === true || isBusy}
       onPress={() => onPress()}
-      style={styles.round}
+      style={[styles.round, isDisabled && styles.disabled]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colours.brand} />
