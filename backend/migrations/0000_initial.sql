@@ -66,6 +66,32 @@ CREATE TABLE "stations" (
 	"withdrawn_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"language" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"published_at" date NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "articles_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"withdrawn_at" timestamp with time zone,
+	CONSTRAINT "articles_kind_id_language_pk" PRIMARY KEY("kind","id","language")
+);
+--> statement-breakpoint
+CREATE TABLE "emergency_contacts" (
+	"id" text NOT NULL,
+	"language" text NOT NULL,
+	"area_code" text NOT NULL,
+	"area_name" text NOT NULL,
+	"label" text NOT NULL,
+	"phone" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"position" integer NOT NULL,
+	"withdrawn_at" timestamp with time zone,
+	CONSTRAINT "emergency_contacts_id_language_pk" PRIMARY KEY("id","language")
+);
+--> statement-breakpoint
 CREATE TABLE "exceptions" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "exceptions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"kind" text NOT NULL,

@@ -1,5 +1,7 @@
 import { accountsImport } from '../services/imports/accounts';
+import { articleImports } from '../services/imports/articles';
 import { billsImport } from '../services/imports/bills';
+import { emergencyImport } from '../services/imports/emergency';
 import type { Importer } from '../services/imports/importer';
 import { paymentsImport } from '../services/imports/payments';
 import { ratesImport } from '../services/imports/rates';
@@ -11,5 +13,7 @@ export const IMPORTERS: Importer[] = [
   accountsImport,
   billsImport,
   paymentsImport,
+  emergencyImport,
+  ...articleImports,
   stationsImport,
 ];

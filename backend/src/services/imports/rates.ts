@@ -4,7 +4,7 @@ import { REQUEST_TYPES, SEGMENTS } from '@neeljyot/domain/vocabulary';
 import { Misread, type Cell } from '../tables/cell';
 import * as cell from '../tables/cells';
 import { tableImport } from './table-import';
-import { upsert } from './upsert';
+import { upsertFeed } from './upsert';
 
 const TAXES = ['tax', 'fee_tax'];
 const drivingCode = cell.oneOf(['gas', 'fixed', ...TAXES, ...REQUEST_TYPES, 'cng']);
@@ -45,7 +45,9 @@ export const ratesImport = tableImport({
     if (['gas', 'cng'].includes(code) && price === 0)
       fault('price', 'gas cannot be priced at zero');
   },
-  write: upsert(`
+  write: upsertFeed(
+    'rates',
+    `
     insert into rates as r (code, segment, effective_from, label, label_gu, label_hi, unit, price)
     select code, segment, effective_from, label, label_gu, label_hi, unit, price
     from staged where line between $1 and $2
@@ -55,5 +57,6 @@ export const ratesImport = tableImport({
       label_hi = coalesce(excluded.label_hi, r.label_hi)
     where (r.label, r.unit, r.price, r.label_gu, r.label_hi) is distinct from (
       excluded.label, excluded.unit, excluded.price,
-      coalesce(excluded.label_gu, r.label_gu), coalesce(excluded.label_hi, r.label_hi))`),
+      coalesce(excluded.label_gu, r.label_gu), coalesce(excluded.label_hi, r.label_hi))`,
+  ),
 });

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { statement } from '../../db/statement';
+import { feedChanged, type Feed } from '../feeds';
 import type { Summary } from './importer';
 import type { Span } from './staging';
 
@@ -16,5 +17,14 @@ export function upsert(insert: string) {
     summary.count('added', added);
     summary.count('updated', written.length - added);
     summary.count('unchanged', size - written.length);
+  };
+}
+
+/** The same, for a table that a public feed is read from. */
+export function upsertFeed(feed: Feed, insert: string) {
+  const write = upsert(insert);
+  return async (tx: Context, span: Span, summary: Summary) => {
+    await feedChanged(tx, feed);
+    await write(tx, span, summary);
   };
 }
