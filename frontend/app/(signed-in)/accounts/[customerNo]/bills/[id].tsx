@@ -7,6 +7,7 @@ import { ChargesCard, MeterCard } from '@/components/bills/BillCards';
 import { BillNotice } from '@/components/bills/BillNotice';
 import { BillPayments } from '@/components/bills/BillPayments';
 import { BillSummary } from '@/components/bills/BillSummary';
+import { WhyBillChanged } from '@/components/consumption/WhyChanged';
 import { PayButton } from '@/components/payments/PayButton';
 import { Loaded } from '@/components/shell/Loaded';
 import { Screen } from '@/components/shell/Screen';
@@ -32,6 +33,7 @@ function BillOf({ account, id }: { account: Account; id: string }) {
             <BillNotice bill={loaded} />
             <MeterCard bill={loaded} />
             <ChargesCard bill={loaded} />
+            <WhyBillChanged customerNo={account.customerNo} billId={id} />
             <BillPayments bill={loaded} />
           </>
         )}

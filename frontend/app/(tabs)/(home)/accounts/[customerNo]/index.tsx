@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { AccountScreen } from '@/components/accounts/AccountScreen';
 import { AccountTiles } from '@/components/accounts/AccountTiles';
 import { DuesPanel } from '@/components/accounts/DuesPanel';
+import { ConsumptionCard } from '@/components/consumption/ConsumptionCard';
 import { Screen } from '@/components/shell/Screen';
 import { SavedAt } from '@/components/shell/Loaded';
 import { IconButton } from '@/components/ui/Button';
@@ -33,6 +34,7 @@ export default function DashboardScreen() {
         >
           <SavedAt query={accounts} />
           <DuesPanel account={account} />
+          <ConsumptionCard account={account} />
           <AccountTiles account={account} />
         </Screen>
       )}

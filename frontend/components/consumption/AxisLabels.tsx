@@ -1,0 +1,67 @@
+import type { Slot } from '@neeljyot/domain/consumption/ranges';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useWords } from '@/hooks/use-words';
+
+import { PADDING } from './Drawing';
+
+/** Past this the labels would leave no room for bars. The list has every figure at full size. */
+export const LARGEST_LABEL_SCALE = 1.5;
+
+/** A month's short name is at most this many times as wide as its line is high. */
+const MONTH_SHAPE = 1.6;
+
+/** Each label is centred on its grid line, and the widest sets the width of the column. */
+export function TickLabels({ labels, height }: { labels: string[]; height: number }) {
+  const step = (height - PADDING.top - PADDING.bottom) / (labels.length - 1);
+  const overhang = { marginTop: PADDING.top - step / 2, marginBottom: -step / 2 };
+  return (
+    <View aria-hidden style={[styles.ticks, overhang]}>
+      {labels.map((label, index) => (
+        <View key={index} style={[styles.tick, { height: step }]}>
+          <Text variant="small" colour="secondary" maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface MonthProps {
+  slots: Slot[];
+  chosen: number;
+  column: number;
+  lineHeight: number;
+}
+
+/** The month in which each period ends; every second or third one, where they would collide. */
+export function MonthLabels({ slots, chosen, column, lineHeight }: MonthProps) {
+  const { dates } = useWords();
+  const stride = Math.max(1, Math.ceil((lineHeight * MONTH_SHAPE) / column));
+  const lastNamed = slots.length - 1 - Math.floor((stride - 1) / 2);
+
+  return slots.map(({ periodTo }, index) => (
+    <View key={periodTo} style={[styles.month, { width: column }]}>
+      {(lastNamed - index) % stride === 0 && (
+        <View style={{ width: stride * column + lineHeight / 2 }}>
+          <Text
+            centred
+            variant={index === chosen ? 'smallStrong' : 'small'}
+            colour={index === chosen ? 'text' : 'secondary'}
+            maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+          >
+            {dates.month(periodTo)}
+          </Text>
+        </View>
+      )}
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  ticks: { flexDirection: 'column-reverse', pointerEvents: 'none' },
+  tick: { alignItems: 'flex-end', justifyContent: 'center' },
+  month: { alignItems: 'center' },
+});

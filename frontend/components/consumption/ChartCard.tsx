@@ -1,0 +1,59 @@
+import { averageOf, compare, valueIn } from '@neeljyot/domain/consumption/figures';
+import { billedIn, type Slot } from '@neeljyot/domain/consumption/ranges';
+import type { BilledPeriod } from '@neeljyot/domain/contracts/consumption';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useChartWords } from '@/hooks/consumption/use-chart-words';
+
+import { Legend } from './Legend';
+import { DIRECTION_LOOKS } from './looks';
+import { BarPicker, PeriodStepper, type Choosing } from './PeriodControls';
+import { Plot } from './Plot';
+import { useChartUnit } from './UnitToggle';
+
+/** A factory's crores need smaller type to stay on one line of a small phone. */
+const LONGEST_LARGE_FIGURE = 12;
+
+interface Props extends Omit<Choosing, 'count'> {
+  slots: Slot[];
+  previous: BilledPeriod | undefined;
+}
+
+export function ChartCard({ slots, slot, chosen, previous, onChoose }: Props) {
+  const { t, figure, roughFigure, changeOnLastBill, absenceOf } = useChartWords();
+  const unit = useChartUnit();
+  const { billed } = slot;
+  const choosing = { slot, chosen, count: slots.length, onChoose };
+  const average = averageOf(unit, billedIn(slots));
+  const headline = billed ? figure(unit, valueIn(unit, billed)) : '–';
+  const change = billed && previous && compare(unit, previous, billed);
+
+  return (
+    <Card>
+      <Stack>
+        <PeriodStepper {...choosing} />
+        {/* There is always a figure and a pill, so the bars stay put under the finger. */}
+        <Stack gap="xs" accessible aria-live="polite" style={styles.headline}>
+          <Text variant={headline.length > LONGEST_LARGE_FIGURE ? 'title' : 'amount'} centred>
+            {headline}
+          </Text>
+          {change ? (
+            <Pill {...DIRECTION_LOOKS[change.direction]} label={changeOnLastBill(change)} />
+          ) : (
+            <Pill tone="grey" label={billed ? t('consumption.nothingEarlier') : absenceOf(slot)} />
+          )}
+        </Stack>
+      </Stack>
+      <Plot size="full" slots={slots} unit={unit} chosen={chosen} average={average}>
+        <BarPicker {...choosing} />
+      </Plot>
+      <Legend slots={slots} average={average === null ? null : roughFigure(unit, average)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { alignItems: 'center' } });
