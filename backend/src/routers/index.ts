@@ -2,6 +2,7 @@ import { accountsRouter } from './accounts';
 import { authRouter } from './auth';
 import { billsRouter } from './bills';
 import { cngRouter } from './cng';
+import { contentRouter } from './content';
 import { consumptionRouter } from './consumption';
 import { guestsRouter } from './guests';
 import { healthRouter } from './health';
@@ -20,5 +21,6 @@ export const ROUTERS: Router[] = [
   consumptionRouter,
   paymentsRouter,
   paymentReturnRouter,
+  contentRouter,
   cngRouter,
 ];

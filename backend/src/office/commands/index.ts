@@ -9,6 +9,7 @@ import { reconcileCommand } from './reconcile';
 import { releaseCommand } from './release';
 import { stationsCommand } from './stations';
 import { verifyCommand } from './verify';
+import { withdrawCommand } from './withdraw';
 
 export const COMMANDS: OfficeCommand[] = [
   // In the order that --help shows them.
@@ -19,5 +20,6 @@ export const COMMANDS: OfficeCommand[] = [
   exceptionsCommand,
   reconcileCommand,
   releaseCommand,
+  withdrawCommand,
   stationsCommand,
 ];

@@ -1,5 +1,6 @@
 import type { Report } from '../report';
 import { actionsReport } from './actions';
+import { articleReports, emergencyReport } from './content';
 import { contactsReport } from './contacts';
 import { paymentsReport } from './payments';
 import { stationsReport } from './stations';
@@ -9,5 +10,7 @@ export const REPORTS: Report[] = [
   paymentsReport,
   contactsReport,
   actionsReport,
+  emergencyReport,
+  ...articleReports,
   stationsReport,
 ];
