@@ -9,7 +9,7 @@ import { getAccount } from '../accounts/find';
 import { withAccountsLocked } from '../accounts/lock';
 import { queueMessage } from '../messages';
 import { officeRefusal } from '../office-refusal';
-import { addTimelineEntry } from '../tracking/timeline';
+import { moveStatus } from '../tracking/moves';
 import { replaceContact } from './account-contacts';
 import { linksOf, removeEveryone } from './members';
 import { readyToLink } from './words';
@@ -38,8 +38,7 @@ async function closeRequests(tx: Context, customerNo: string) {
     const references = paid.map(({ reference }) => reference).join(', ');
     throw officeRefusal(`Complete or cancel the seller's paid requests first: ${references}.`);
   }
-  await tx.db.update(serviceRequests).set({ status: 'cancelled' }).where(isOpen);
-  for (const { id } of open) await addTimelineEntry(tx, { subjectId: id, status: 'cancelled' });
+  for (const { reference } of open) await moveStatus(tx, { reference, status: 'cancelled' });
 }
 
 async function handToBuyer(tx: Context, { customerNo, mobile, name, carryBalance }: Release) {
