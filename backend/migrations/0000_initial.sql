@@ -55,6 +55,12 @@ CREATE TABLE "bills" (
 	CONSTRAINT "bills_bill_no_unique" UNIQUE("bill_no")
 );
 --> statement-breakpoint
+CREATE TABLE "road_network" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"attribution" text NOT NULL,
+	"roads" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stations" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,

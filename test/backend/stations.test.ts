@@ -84,11 +84,34 @@ test('swapped or missing coordinates refuse the whole file', async () => {
 test('a withdrawn station stays out through later imports, until it is restored', async () => {
   expect(await listedIds()).toEqual(['S1', 'S2']);
   expect((await office(backend, 'stations', 'withdraw', 'S2')).stdout).toContain('Vesu CNG');
-  await officeImport(backend, 'stations', FILE);
+  expect((await officeImport(backend, 'stations', FILE)).stdout).toContain('S2 is withdrawn');
   expect(await listedIds()).toEqual(['S1']);
   expect((await office(backend, 'list', 'stations')).stdout).toContain('S2');
 
   await office(backend, 'stations', 'restore', 'S2');
   expect(await listedIds()).toEqual(['S1', 'S2']);
   expect((await office(backend, 'stations', 'withdraw', 'S9')).exitCode).toBe(1);
+});
+
+test('a row without an id is known by its position, but a file without any is refused', async () => {
+  const file = `${FILE}\n,Roadside CNG,22.2031,73.1916,,,`;
+  expect((await officeImport(backend, 'stations', file)).stdout).toContain('at-22.2031-73.1916');
+  expect((await officeImport(backend, 'stations', file)).stdout).toContain('3 unchanged');
+  const renamed = await officeImport(backend, 'stations', FILE.replace('id', 'code'));
+  expect(renamed.stderr).toContain('no row has an id');
+});
+
+test('5,000 stations load, and more words than a phone can keep do not', async () => {
+  const rows = (address) =>
+    Array.from({ length: 5000 }, (_, id) => ({
+      id,
+      name: 'શ્રીજી CNG સ્ટેશન',
+      lat: 22,
+      lng: 72,
+      address,
+    }));
+  const wordy = await officeImport(backend, 'stations', rows('સરનામું '.repeat(30)));
+  expect(wordy.stderr).toContain('2 MB');
+  await officeImport(backend, 'stations', rows('સરનામું '.repeat(10)));
+  expect(await listedIds()).toHaveLength(5002);
 });

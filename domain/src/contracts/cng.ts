@@ -25,3 +25,27 @@ export const listStations = contract({
   query: inLanguage,
   response: z.array(station),
 });
+
+/** OpenStreetMap's classes of road, largest first. A motorway is an expressway. */
+export const HIGHWAYS = ['motorway', 'trunk', 'primary', 'secondary'] as const;
+export type Highway = (typeof HIGHWAYS)[number];
+
+const roadNetwork = z.object({
+  attribution: z.string(),
+  roads: z.array(
+    z.object({
+      highway: z.enum(HIGHWAYS),
+      /** Encoded polylines, to five decimals. They meet only at their ends. */
+      lines: z.array(z.string()),
+    }),
+  ),
+});
+export type RoadNetwork = z.output<typeof roadNetwork>;
+
+export const getRoads = contract({
+  method: 'GET',
+  path: '/roads',
+  summary: 'The main roads, on which the app works out routes',
+  access: 'public',
+  response: roadNetwork,
+});

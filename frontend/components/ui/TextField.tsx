@@ -79,3 +79,6 @@ const styles = StyleSheet.create({
   },
   tall: { minHeight: 120, textAlignVertical: 'top' },
 });
+
+/** For a `TextInput` in a box of another shape. */
+export const bareInput = styles.input;

@@ -1,5 +1,6 @@
+import type { RoadNetwork } from '@neeljyot/domain/contracts/cng';
 import { STATION_STATUSES } from '@neeljyot/domain/vocabulary';
-import { doublePrecision, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns';
 
@@ -13,4 +14,11 @@ export const stations = pgTable('stations', {
   hours: text().notNull().default(''),
   status: text({ enum: STATION_STATUSES }).notNull().default('open'),
   withdrawnAt: instant(),
+});
+
+/** One row, since the network is only ever read and replaced whole. */
+export const roadNetwork = pgTable('road_network', {
+  only: boolean().primaryKey().default(true),
+  attribution: text().notNull(),
+  roads: jsonb().$type<RoadNetwork['roads']>().notNull(),
 });

@@ -1,10 +1,31 @@
 import { STATION_STATUSES } from '@neeljyot/domain/vocabulary';
 
+import { statement } from '../../db/statement';
 import { feedChanged } from '../feeds';
 import * as cell from '../tables/cells';
 import { latitude, longitude } from '../tables/coordinates';
 import { tableImport } from './table-import';
 import { upsert } from './upsert';
+
+/** Begins the id of a station that the file gave none. */
+const BY_POSITION = 'at-';
+
+// Most likely the column has another heading, and every known station would be added again.
+const NO_IDS = `
+  select min(line) as line, 'id' as column, 'no row has an id. Is the column headed "id"?' as cause
+  from staged having bool_and(id like '${BY_POSITION}%')`;
+
+// Android keeps 2 MB in a row. A station takes its words, and 100 bytes besides.
+const TOO_MANY_FOR_A_PHONE = `
+  select min(line) as line, null as column,
+    'the stations would take more than the 2 MB that a phone can keep. Shorten the addresses' as cause
+  from staged given full join stations known using (id) where known.withdrawn_at is null
+  having sum(100 + octet_length(concat(id, coalesce(given.name, known.name),
+    coalesce(given.address, known.address), coalesce(given.hours, known.hours)))) > 2e6`;
+
+const withdrawnAmong = statement<unknown[], { id: string }>(`
+  select id from staged join stations using (id)
+  where line between $1 and $2 and withdrawn_at is not null order by line`);
 
 // What the file leaves empty stays as it was: a list of new positions reopens no closed station.
 const save = upsert(`
@@ -22,7 +43,7 @@ export const stationsImport = tableImport({
   name: 'stations',
   about: 'CNG stations',
   columns: {
-    id: cell.identifier,
+    id: cell.optional(cell.identifier),
     name: cell.text(120),
     lat: latitude,
     lng: longitude,
@@ -31,8 +52,17 @@ export const stationsImport = tableImport({
     status: cell.optional(cell.oneOf(STATION_STATUSES, { 'under maintenance': 'maintenance' })),
   },
   key: ['id'],
+  checkRow(row) {
+    row.id ??= `${BY_POSITION}${row.lat}-${row.lng}`;
+  },
+  checkSql: [NO_IDS, TOO_MANY_FOR_A_PHONE],
   async write(tx, batch, summary) {
     await feedChanged(tx, 'stations');
     await save(tx, batch, summary);
+    for (const { id, line } of await batch.rows())
+      if (id?.startsWith(BY_POSITION))
+        summary.note(`Line ${line} is known by its position: ${id}.`);
+    for (const { id } of await withdrawnAmong(tx, batch.first, batch.last))
+      summary.note(`${id} is withdrawn, and stays hidden until "stations restore".`);
   },
 });

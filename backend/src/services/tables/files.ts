@@ -23,11 +23,17 @@ export function bestBy<Item>(items: readonly Item[], score: (item: Item) => numb
 }
 
 /** Refuses a file that is missing or too large, before any of it is read. */
-export async function checkFile(path: string, largestBytes: number): Promise<void> {
+export async function checkFile(
+  path: string,
+  largestBytes: number,
+  advice = 'Split it',
+): Promise<void> {
   const file = await stat(path).catch(() => null);
   if (!file?.isFile()) throw officeRefusal(`There is no file at ${path}.`);
   if (file.size > largestBytes)
-    throw officeRefusal(`The file is larger than ${formatNumber(largestBytes / MB)} MB. Split it.`);
+    throw officeRefusal(
+      `The file is larger than ${formatNumber(largestBytes / MB)} MB. ${advice}.`,
+    );
 }
 
 export async function firstBytes(path: string, length: number): Promise<Buffer> {

@@ -1,0 +1,33 @@
+import { decode, encode } from '@googlemaps/polyline-codec';
+import CheapRuler from 'cheap-ruler';
+
+import type { Point } from './point';
+
+/** In the order that GeoJSON and the geometry library use. */
+export type Position = [lng: number, lat: number];
+export type Line = Position[];
+export type Box = [west: number, south: number, east: number, north: number];
+
+export const positionOf = ({ lat, lng }: Point): Position => [lng, lat];
+
+export const encodeLine = (line: Line) => encode(line.map(([lng, lat]) => [lat, lng]));
+export const decodeLine = (text: string): Line => decode(text).map(([lat, lng]) => [lng, lat]);
+
+/** A ruler is true only near its own latitude. */
+export const rulerFor = ([, south, , north]: Box) => new CheapRuler((south + north) / 2);
+
+export function boxAround(positions: Line, marginKm = 0): Box {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const position of positions) {
+    box[0] = Math.min(box[0], position[0]);
+    box[1] = Math.min(box[1], position[1]);
+    box[2] = Math.max(box[2], position[0]);
+    box[3] = Math.max(box[3], position[1]);
+  }
+  return marginKm ? rulerFor(box).bufferBBox(box, marginKm) : box;
+}
+
+/** [a, b, c] gives [a, b] and [b, c]. */
+export function inPairs<Item>(items: readonly Item[]): [Item, Item][] {
+  return items.slice(1).map((item, index) => [items[index] as Item, item]);
+}
