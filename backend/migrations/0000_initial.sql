@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."self_bill_serials" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."receipt_serials" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "account_links" (
 	"user_id" uuid NOT NULL,
@@ -163,6 +164,16 @@ CREATE TABLE "meter_changes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "meter_readings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"customer_no" text NOT NULL,
+	"value" integer NOT NULL,
+	"photo_id" uuid,
+	"submitted_at" timestamp with time zone NOT NULL,
+	"bill_id" uuid NOT NULL,
+	CONSTRAINT "meter_readings_one_a_bill" UNIQUE("bill_id")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reference" text NOT NULL,
@@ -305,6 +316,9 @@ ALTER TABLE "account_links" ADD CONSTRAINT "account_links_user_id_users_id_fk" F
 ALTER TABLE "account_links" ADD CONSTRAINT "account_links_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meter_changes" ADD CONSTRAINT "meter_changes_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_service_request_id_service_requests_id_fk" FOREIGN KEY ("service_request_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -325,6 +339,8 @@ CREATE INDEX "allocations_bill_id_index" ON "allocations" USING btree ("bill_id"
 CREATE INDEX "credits_customer_no_index" ON "credits" USING btree ("customer_no");--> statement-breakpoint
 CREATE INDEX "ledger_entries_customer_no_index" ON "ledger_entries" USING btree ("customer_no");--> statement-breakpoint
 CREATE INDEX "meter_changes_customer_no_index" ON "meter_changes" USING btree ("customer_no");--> statement-breakpoint
+CREATE INDEX "meter_readings_submitted_at_index" ON "meter_readings" USING btree ("submitted_at");--> statement-breakpoint
+CREATE INDEX "meter_readings_photo_id_index" ON "meter_readings" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "payments_customer_no_created_at_index" ON "payments" USING btree ("customer_no","created_at");--> statement-breakpoint
 CREATE INDEX "payments_by_time" ON "payments" USING btree (coalesce(paid_at, created_at));--> statement-breakpoint
 CREATE INDEX "payments_open" ON "payments" USING btree ("customer_no") WHERE status in ('initiated', 'pending');--> statement-breakpoint

@@ -9,6 +9,8 @@ import { healthRouter } from './health';
 import { paymentReturnRouter } from './payment-return';
 import { paymentsRouter } from './payments';
 import { peopleRouter } from './people';
+import { photosRouter } from './photos';
+import { readingsRouter } from './readings';
 import type { Router } from './support/mount';
 
 export const ROUTERS: Router[] = [
@@ -21,6 +23,8 @@ export const ROUTERS: Router[] = [
   consumptionRouter,
   paymentsRouter,
   paymentReturnRouter,
+  photosRouter,
+  readingsRouter,
   contentRouter,
   cngRouter,
 ];

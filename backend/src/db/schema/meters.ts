@@ -1,7 +1,9 @@
-import { date, index, integer, pgTable } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgSequence, pgTable, uuid } from 'drizzle-orm/pg-core';
 
-import { instant, serialId } from '../columns';
+import { instant, randomId, serialId } from '../columns';
 import { ofAccount } from './accounts';
+import { bills } from './bills';
+import { attachedPhoto } from './photos';
 
 export const meterChanges = pgTable(
   'meter_changes',
@@ -14,4 +16,23 @@ export const meterChanges = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.customerNo)],
+);
+
+export const selfBillSerials = pgSequence('self_bill_serials');
+
+/** What a customer read off the meter. It is a billing record, so it names no user. */
+export const meterReadings = pgTable(
+  'meter_readings',
+  {
+    id: randomId(),
+    customerNo: ofAccount(),
+    value: integer().notNull(),
+    photoId: attachedPhoto(),
+    submittedAt: instant().notNull(),
+    billId: uuid()
+      .notNull()
+      .unique('meter_readings_one_a_bill')
+      .references(() => bills.id),
+  },
+  (table) => [index().on(table.submittedAt), index().on(table.photoId)],
 );

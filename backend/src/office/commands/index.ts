@@ -5,10 +5,12 @@ import { exceptionsCommand } from './exceptions';
 import { exportCommand } from './export';
 import { importCommand } from './import';
 import { listCommand } from './list';
+import { meterCommand } from './meter';
 import { reconcileCommand } from './reconcile';
 import { releaseCommand } from './release';
 import { stationsCommand } from './stations';
 import { verifyCommand } from './verify';
+import { voidCommand } from './void';
 import { withdrawCommand } from './withdraw';
 
 export const COMMANDS: OfficeCommand[] = [
@@ -19,6 +21,8 @@ export const COMMANDS: OfficeCommand[] = [
   verifyCommand,
   exceptionsCommand,
   reconcileCommand,
+  voidCommand,
+  meterCommand,
   releaseCommand,
   withdrawCommand,
   stationsCommand,

@@ -3,11 +3,13 @@ import { actionsReport } from './actions';
 import { articleReports, emergencyReport } from './content';
 import { contactsReport } from './contacts';
 import { paymentsReport } from './payments';
+import { readingsReport } from './readings';
 import { stationsReport } from './stations';
 
 export const REPORTS: Report[] = [
   // In the order that --help shows them.
   paymentsReport,
+  readingsReport,
   contactsReport,
   actionsReport,
   emergencyReport,

@@ -5,17 +5,29 @@ export const BILL_IS_VISIBLE = `
   b.created_at >= a.records_from
   and b.period_to >= (a.records_from at time zone interval '+05:30')::date`;
 
+/** The reading up to which gas has been charged. */
+export const BILLED_READING = `
+  coalesce((
+    select close_reading from bills where customer_no = a.customer_no and voided_at is null
+    order by period_to desc, created_at desc limit 1
+  ), a.seed_reading)`;
+
+/**
+ * The meter changes that no live bill has passed. The old meter's final bill comes before
+ * its change, even when it is imported later.
+ */
+export const UNBILLED_METER_CHANGES = `
+  from meter_changes m
+  where m.customer_no = a.customer_no and not exists (
+    select from bills
+    where customer_no = a.customer_no and voided_at is null
+      and (period_to, created_at) > (m.changed_on, m.created_at)
+      and (source, period_to, close_reading) <> ('system', m.changed_on, m.old_meter_final))`;
+
 /** Follows the latest live bill or meter change. It is never stored, so it cannot go stale. */
 export const LAST_READING = `
-  coalesce((
-    select reading from (
-      select close_reading, period_to, created_at from bills
-      where customer_no = a.customer_no and voided_at is null
-      union all
-      select new_meter_start, changed_on, created_at from meter_changes
-      where customer_no = a.customer_no
-    ) event (reading, day, created_at)
-    order by day desc, created_at desc limit 1
-  ), a.seed_reading)`;
+  coalesce(
+    (select new_meter_start ${UNBILLED_METER_CHANGES} order by changed_on desc limit 1),
+    ${BILLED_READING})`;
 
 export const OLDEST_BILL_FIRST = 'b.issued_on, b.period_to, b.bill_no';

@@ -1,14 +1,12 @@
-import { billStatus } from '@neeljyot/domain/bills';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { bills, type BillRow } from '../../db/schema/bills';
+import { bills } from '../../db/schema/bills';
 import { statement } from '../../db/statement';
 import { withAccountsLocked } from '../accounts/lock';
-import { BILL_IS_VISIBLE } from '../accounts/sql';
 import { raiseException } from '../exceptions';
 import { postBills, reverseBill } from '../ledger/posting';
-import { announce } from '../updates/announce';
+import { announceBills } from '../updates/announce-bills';
 import type { Summary } from './importer';
 import type { Span } from './staging';
 
@@ -38,15 +36,30 @@ interface Overlap {
 }
 
 // A period may start on the day that a self bill ended, if it starts from that bill's reading.
+const SHARES_DAYS = `
+  s.period_from <= b.period_to and b.period_from <= s.period_to
+  and not (s.period_from = b.period_to and s.open_reading = b.close_reading and b.scm > 0)`;
+
+// Whatever their dates say, two bills for one stretch of one dial charge for the same gas.
+const SHARES_GAS = `
+  greatest(s.open_reading, b.open_reading) < least(s.close_reading, b.close_reading)
+  and s.total > 0 and s.period_from - 366 < b.period_to and b.period_from - 366 < s.period_to
+  and not exists (
+    select from meter_changes m where m.customer_no = b.customer_no and m.changed_on
+      between least(s.period_from, b.period_from) and greatest(s.period_to, b.period_to))`;
+
+// A credit note, or a bill that starts further on the dial, leaves the self bill's gas uncharged.
+const COVERS = `
+  s.period_from <= b.period_from and b.period_to <= s.period_to and s.total >= 0
+  and b.open_reading between s.open_reading and greatest(s.close_reading, s.open_reading + s.scm)`;
+
 const overlapsWithSelfBills = statement<unknown[], Overlap>(`
   select s.line, s.bill_no as "billNo", s.customer_no as "customerNo",
-    b.id as "selfId", b.bill_no as "selfNo",
-    s.period_from <= b.period_from and b.period_to <= s.period_to as covers
+    b.id as "selfId", b.bill_no as "selfNo", ${COVERS} as covers
   from staged s join bills b using (customer_no)
   where s.customer_no between $1 and $2 and b.customer_no between $1 and $2
     and b.source = 'self' and b.voided_at is null
-    and s.period_from <= b.period_to and b.period_from <= s.period_to
-    and not (s.period_from = b.period_to and s.open_reading = b.close_reading and b.scm > 0)
+    and (${SHARES_DAYS} or ${SHARES_GAS})
     and ${IS_NEW}
   order by s.scm desc`);
 
@@ -65,16 +78,6 @@ const closeOverlaps = statement<unknown[]>(`
   update exceptions set resolved_at = $3
   where kind = '${BILL_OVERLAP}' and resolved_at is null and customer_no between $1 and $2
     and exists (select from bills where bill_no = subject)`);
-
-const billsWithReaders = statement<
-  [ids: string[]],
-  Pick<BillRow, 'id' | 'customerNo' | 'total' | 'paid'>
->(`
-  select b.id, customer_no as "customerNo", b.total, b.paid
-  from bills b join accounts a using (customer_no)
-  where b.id = any($1) and ${BILL_IS_VISIBLE}
-    and exists (select from account_links l where l.customer_no = b.customer_no)
-  order by b.issued_on`);
 
 /** Answers the numbers of the bills that must wait for the office. */
 async function holdBack(tx: Context, overlaps: Overlap[], summary: Summary): Promise<string[]> {
@@ -97,21 +100,6 @@ async function replaceSelfBills(tx: Context, overlaps: Overlap[], summary: Summa
     await reverseBill(tx, selfId, booked.id);
     summary.note(`line ${line}: bill ${billNo} replaces self bill ${selfNo}`);
   }
-}
-
-async function announceBills(tx: Context, ids: string[]) {
-  const news = await billsWithReaders(tx, ids);
-  await announce(
-    tx,
-    news.map((bill) => ({
-      customerNo: bill.customerNo,
-      audience: 'member',
-      kind: 'bill',
-      subjectId: bill.id,
-      status: billStatus(bill),
-      amount: bill.total,
-    })),
-  );
 }
 
 /** Books one batch of checked bills. Those that are known already are passed over. */

@@ -1,6 +1,7 @@
 import { parseMobile } from '@neeljyot/domain/contact';
 import { countCharacters, parseEmail } from '@neeljyot/domain/contracts/fields';
 import type { IsoDate } from '@neeljyot/domain/dates';
+import { LARGEST_READING } from '@neeljyot/domain/meter';
 import { formatMoney, parseRupees, type Paise } from '@neeljyot/domain/money';
 import { compactDigits, formatNumber, parseScaled } from '@neeljyot/domain/numbers';
 
@@ -124,4 +125,4 @@ export function number(range: { min: number; max: number; decimals?: number }): 
   };
 }
 
-export const reading = number({ min: 0, max: 999_999_999 });
+export const reading = number({ min: 0, max: LARGEST_READING });
