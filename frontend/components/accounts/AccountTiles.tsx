@@ -12,7 +12,10 @@ interface Place {
   isOpenToGuests?: boolean;
 }
 
-const placesOf = (_customerNo: string): Place[] => [];
+const placesOf = (customerNo: string): Place[] => [
+  { name: 'guests', icon: 'people-outline', href: `/accounts/${customerNo}/guests` },
+  { name: 'contacts', icon: 'id-card-outline', href: `/accounts/${customerNo}/contacts` },
+];
 
 export function AccountTiles({ account: { customerNo, role } }: { account: Account }) {
   const { t } = useWords();

@@ -4,6 +4,7 @@ import { sum } from '@neeljyot/domain/numbers';
 import { router } from 'expo-router';
 
 import { AccountCard } from '@/components/accounts/AccountCard';
+import { Invitations } from '@/components/guests/Invitations';
 import { OpenPayments } from '@/components/payments/OpenPayments';
 import { Loaded } from '@/components/shell/Loaded';
 import { Screen } from '@/components/shell/Screen';
@@ -52,6 +53,7 @@ export function Home() {
   return (
     <Screen isTabRoot isRefreshable title={t('accounts.title')} subtitle={totalDue}>
       <OpenPayments />
+      <Invitations />
       <Loaded query={accounts}>{(list) => <AccountList accounts={list} />}</Loaded>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { hashKey, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { hasCode } from '@/lib/api/errors';
@@ -19,11 +19,16 @@ export interface AwaitedCode {
 /** Give some details, then prove them with a code: sign-in, linking and contact changes. */
 export function useCodeFlow<Details>({ send, verify }: Steps<Details>) {
   const [details, setDetails] = useState<Details | null>(null);
+  const [lastSentFor, setLastSentFor] = useState<Details | null>(null);
   const request = useMutation({
     mutationFn: send,
     onSettled(_, error, sentFor) {
-      // After going back and forward again, the earlier code is still the one to type.
-      if (!error || hasCode(error, 'code_just_sent')) setDetails(sentFor);
+      // After going back and forward again, the earlier code is still the one to type, unless
+      // the details were corrected: nothing has gone to the new ones.
+      const isSame = hashKey([sentFor]) === hashKey([lastSentFor ?? sentFor]);
+      if (error && !(isSame && hasCode(error, 'code_just_sent'))) return;
+      setDetails(sentFor);
+      setLastSentFor(sentFor);
     },
   });
 

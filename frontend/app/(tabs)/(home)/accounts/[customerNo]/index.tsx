@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { AccountScreen } from '@/components/accounts/AccountScreen';
 import { AccountTiles } from '@/components/accounts/AccountTiles';
 import { DuesPanel } from '@/components/accounts/DuesPanel';
+import { UnlinkCard } from '@/components/accounts/UnlinkCard';
 import { ConsumptionCard } from '@/components/consumption/ConsumptionCard';
 import { Screen } from '@/components/shell/Screen';
 import { SavedAt } from '@/components/shell/Loaded';
@@ -36,6 +37,7 @@ export default function DashboardScreen() {
           <DuesPanel account={account} />
           <ConsumptionCard account={account} />
           <AccountTiles account={account} />
+          {account.role === 'guest' && <UnlinkCard account={account} />}
         </Screen>
       )}
     </AccountScreen>
