@@ -356,4 +356,5 @@ CREATE INDEX "service_requests_customer_no_index" ON "service_requests" USING bt
 CREATE UNIQUE INDEX "service_requests_one_open" ON "service_requests" USING btree ("customer_no","type") WHERE status not in ('completed', 'cancelled');--> statement-breakpoint
 CREATE INDEX "timeline_entries_subject_id_index" ON "timeline_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "updates_user_id_id_index" ON "updates" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "updates_unread" ON "updates" USING btree ("user_id","id") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");

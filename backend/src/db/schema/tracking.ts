@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, paise, serialId } from '../columns';
@@ -34,5 +35,10 @@ export const updates = pgTable(
     createdAt: instant().notNull(),
     readAt: instant(),
   },
-  (table) => [index().on(table.userId, table.id)],
+  (table) => [
+    index().on(table.userId, table.id),
+    index('updates_unread')
+      .on(table.userId, table.id)
+      .where(sql`read_at is null`),
+  ],
 );
