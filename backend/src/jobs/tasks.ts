@@ -5,6 +5,7 @@ import { refundJob, sendRefund } from '../services/payments/refunds';
 import { erasePersonalData } from '../services/people/deletion';
 import { sweepPhotos } from '../services/photos/store';
 import type { Job } from '../services/queue';
+import { dropOldUpdates } from '../services/updates/inbox';
 
 export interface Task {
   name: string;
@@ -25,4 +26,5 @@ export const TASKS: Task[] = [
   { name: 'sweep_payments', run: sweepPayments, schedule: '* * * * *' },
   { name: 'sweep_photos', run: sweepPhotos, schedule: '20 * * * *' },
   { name: 'erase_personal_data', run: erasePersonalData, schedule: '30 20 * * *' },
+  { name: 'drop_old_updates', run: dropOldUpdates, schedule: '45 20 * * *' },
 ];

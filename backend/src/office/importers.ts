@@ -6,6 +6,7 @@ import type { Importer } from '../services/imports/importer';
 import { paymentsImport } from '../services/imports/payments';
 import { ratesImport } from '../services/imports/rates';
 import { stationsImport } from '../services/imports/stations';
+import { statusesImport } from '../services/imports/statuses';
 
 export const IMPORTERS: Importer[] = [
   // In the order that a new utility loads them.
@@ -16,4 +17,5 @@ export const IMPORTERS: Importer[] = [
   emergencyImport,
   ...articleImports,
   stationsImport,
+  statusesImport,
 ];

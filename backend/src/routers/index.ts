@@ -11,7 +11,9 @@ import { paymentsRouter } from './payments';
 import { peopleRouter } from './people';
 import { photosRouter } from './photos';
 import { readingsRouter } from './readings';
+import { requestsRouter } from './requests';
 import type { Router } from './support/mount';
+import { updatesRouter } from './updates';
 
 export const ROUTERS: Router[] = [
   healthRouter,
@@ -23,6 +25,8 @@ export const ROUTERS: Router[] = [
   consumptionRouter,
   paymentsRouter,
   paymentReturnRouter,
+  requestsRouter,
+  updatesRouter,
   photosRouter,
   readingsRouter,
   contentRouter,

@@ -4,7 +4,7 @@ import { BILL_SOURCES, BILL_STATUSES, PAYMENT_CHANNELS } from '../vocabulary';
 import { byCustomerNo, byId, id, inFinancialYear, inLanguage, isoDate, money } from './fields';
 import { contract } from './route';
 
-const billLine = z.object({
+export const billLine = z.object({
   label: z.string(),
   labelGu: z.string().nullish(),
   labelHi: z.string().nullish(),

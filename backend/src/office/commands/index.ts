@@ -9,6 +9,7 @@ import { meterCommand } from './meter';
 import { reconcileCommand } from './reconcile';
 import { releaseCommand } from './release';
 import { stationsCommand } from './stations';
+import { statusCommand } from './status';
 import { verifyCommand } from './verify';
 import { voidCommand } from './void';
 import { withdrawCommand } from './withdraw';
@@ -18,6 +19,7 @@ export const COMMANDS: OfficeCommand[] = [
   importCommand(IMPORTERS),
   listCommand(REPORTS),
   exportCommand(REPORTS),
+  statusCommand,
   verifyCommand,
   exceptionsCommand,
   reconcileCommand,

@@ -1,4 +1,5 @@
 import { formatMoney, toRupees, type Paise } from '@neeljyot/domain/money';
+import { isStoppedByDues } from '@neeljyot/domain/requests';
 import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -48,14 +49,12 @@ async function requestById({ db }: Context, id: string) {
   return request;
 }
 
-/** A disconnection needs an account without dues. Other requests do not. */
 export async function checkDuesAllow(
   ctx: Context,
   { type, customerNo }: Pick<typeof serviceRequests.$inferSelect, 'type' | 'customerNo'>,
 ): Promise<void> {
-  if (type !== 'temp_disconnection') return;
-  const { outstanding } = await getAccount(ctx, customerNo);
-  if (outstanding > 0) throw duesOutstanding(outstanding);
+  const account = await getAccount(ctx, customerNo);
+  if (isStoppedByDues(type, account)) throw duesOutstanding(account.outstanding);
 }
 
 /** Only the owner of the request's account may pay its fee. */

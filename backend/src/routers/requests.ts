@@ -1,0 +1,32 @@
+import {
+  cancelRequest,
+  changeRequestDate,
+  createRequest,
+  listFees,
+  listRequests,
+} from '@neeljyot/domain/contracts/requests';
+
+import { preferAnotherDate, withdrawRequest } from '../services/requests/change';
+import { feeQuotes, openRequest } from '../services/requests/create';
+import { requestsOf, viewRequest } from '../services/requests/view';
+import type { Router } from './support/mount';
+
+export const requestsRouter: Router = ({ route, ctx }) => {
+  route(listFees, ({ query }) => feeQuotes(ctx, query.customerNo));
+
+  route(listRequests, ({ query }) => requestsOf(ctx, query.customerNo));
+
+  route(createRequest, async ({ body, once }) =>
+    viewRequest(ctx, await once((tx) => openRequest(tx, body))),
+  );
+
+  route(changeRequestDate, async ({ user, params: { id }, body }) => {
+    await preferAnotherDate(ctx, { id, userId: user.id }, body.preferredDate);
+    return viewRequest(ctx, id);
+  });
+
+  route(cancelRequest, async ({ user, params: { id } }) => {
+    await withdrawRequest(ctx, { id, userId: user.id });
+    return viewRequest(ctx, id);
+  });
+};
