@@ -1,0 +1,5 @@
+import { ArticleList } from '@/components/information/ArticleList';
+
+export default function NewsScreen() {
+  return <ArticleList kind="news" />;
+}
