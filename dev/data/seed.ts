@@ -5,6 +5,7 @@ import { addDays, type IsoDate } from '@neeljyot/domain/dates';
 
 import { SAMPLE_ACCOUNTS } from './accounts';
 import { sampleBilling } from './billing';
+import { loadContent } from './content';
 import { inviteSampleGuests } from './guests';
 import { load } from './load';
 import { accountsOwnedBy, SAMPLE_LOGINS } from './logins';
@@ -41,6 +42,7 @@ async function seed(ctx: Context, day: IsoDate) {
   }));
 
   await load(ctx, 'rates', rates);
+  await loadContent(ctx, day);
   await load(ctx, 'accounts', accounts);
   await loadBilling(
     ctx,

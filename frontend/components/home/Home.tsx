@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 
 import { AccountCard } from '@/components/accounts/AccountCard';
 import { Invitations } from '@/components/guests/Invitations';
+import { LatestNews } from '@/components/information/LatestNews';
 import { OpenPayments } from '@/components/payments/OpenPayments';
 import { Loaded } from '@/components/shell/Loaded';
 import { Screen } from '@/components/shell/Screen';
@@ -55,6 +56,7 @@ export function Home() {
       <OpenPayments />
       <Invitations />
       <Loaded query={accounts}>{(list) => <AccountList accounts={list} />}</Loaded>
+      {accounts.data && <LatestNews count={1} />}
     </Screen>
   );
 }

@@ -13,7 +13,10 @@ import { Tiles } from '@/components/ui/Tiles';
 import { radius, space } from '@/constants/layout';
 import { useWords } from '@/hooks/use-words';
 
-const OPEN_TO_VISITORS = [{ name: 'quickPay', icon: 'flash-outline', href: '/quick-pay' }] as const;
+const OPEN_TO_VISITORS = [
+  { name: 'quickPay', icon: 'flash-outline', href: '/quick-pay' },
+  { name: 'information', icon: 'information-circle-outline', href: '/information' },
+] as const;
 
 export function Welcome() {
   const { t } = useWords();

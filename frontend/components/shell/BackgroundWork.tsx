@@ -1,10 +1,12 @@
 import { useForgetLostAccounts } from '@/hooks/accounts/use-accounts';
 import { useTellServerTheLanguage } from '@/hooks/auth/use-me';
+import { useNoteOpenAccount } from '@/hooks/emergency/use-emergency-area';
 import { usePaymentWatcher } from '@/hooks/payments/use-payment-watcher';
 
 /** What goes on whichever screen is open. It draws nothing, so its changes redraw no screen. */
 export function BackgroundWork() {
   useForgetLostAccounts();
+  useNoteOpenAccount();
   usePaymentWatcher();
   useTellServerTheLanguage();
   return null;
