@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/ui/Button';
 import { BrandPanel } from '@/components/ui/Card';
 import { Stack, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { variantForFigures } from '@/constants/type';
 import { useWords } from '@/hooks/use-words';
 
 import { DuePill } from './DuePill';
@@ -37,7 +38,7 @@ export function DuesPanel({ account }: { account: Account }) {
           <Text colour="onBrand">{t('common.amountDue')}</Text>
           <DuePill account={account} countsDown />
         </Wrap>
-        <Text variant="amount" colour="onBrand">
+        <Text variant={variantForFigures(formatMoney(outstanding))} colour="onBrand">
           {outstanding > 0 ? formatMoney(outstanding) : t('accounts.noDues')}
         </Text>
         <Text variant="small" colour="onBrand">

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { variantForFigures } from '@/constants/type';
 import { useChartWords } from '@/hooks/consumption/use-chart-words';
 
 import { Legend } from './Legend';
@@ -14,9 +15,6 @@ import { DIRECTION_LOOKS } from './looks';
 import { BarPicker, PeriodStepper, type Choosing } from './PeriodControls';
 import { Plot } from './Plot';
 import { useChartUnit } from './UnitToggle';
-
-/** A factory's crores need smaller type to stay on one line of a small phone. */
-const LONGEST_LARGE_FIGURE = 12;
 
 interface Props extends Omit<Choosing, 'count'> {
   slots: Slot[];
@@ -29,7 +27,9 @@ export function ChartCard({ slots, slot, chosen, previous, onChoose }: Props) {
   const { billed } = slot;
   const choosing = { slot, chosen, count: slots.length, onChoose };
   const average = averageOf(unit, billedIn(slots));
-  const headline = billed ? figure(unit, valueIn(unit, billed)) : '–';
+  const headlines = slots.map((each) =>
+    each.billed ? figure(unit, valueIn(unit, each.billed)) : '–',
+  );
   const change = billed && previous && compare(unit, previous, billed);
 
   return (
@@ -38,8 +38,8 @@ export function ChartCard({ slots, slot, chosen, previous, onChoose }: Props) {
         <PeriodStepper {...choosing} />
         {/* There is always a figure and a pill, so the bars stay put under the finger. */}
         <Stack gap="xs" accessible aria-live="polite" style={styles.headline}>
-          <Text variant={headline.length > LONGEST_LARGE_FIGURE ? 'title' : 'amount'} centred>
-            {headline}
+          <Text variant={variantForFigures(...headlines)} centred>
+            {headlines[chosen]}
           </Text>
           {change ? (
             <Pill {...DIRECTION_LOOKS[change.direction]} label={changeOnLastBill(change)} />

@@ -83,7 +83,7 @@ export function ConsumptionCard({ account: { customerNo, cycleMonths } }: { acco
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingBottom: space.md },
+  card: { gap: space.sm, paddingBottom: space.md },
   title: { flexGrow: 1, flexBasis: '45%' },
   toggle: { minWidth: 116 },
   more: { justifyContent: 'center', marginTop: space.sm },

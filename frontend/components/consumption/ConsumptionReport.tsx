@@ -73,6 +73,7 @@ export function ConsumptionReport({ account, history }: Props) {
     <>
       <UnitToggle />
       <Chips
+        fills
         label={t('consumption.range.label')}
         options={ranges}
         value={range}

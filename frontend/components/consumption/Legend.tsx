@@ -29,7 +29,7 @@ function Entry({ label, children }: { label: string; children: ReactNode }) {
 export function Legend({ slots, average }: { slots: Slot[]; average: string | null }) {
   const { t } = useWords();
   return (
-    <Wrap gap="lg" style={styles.legend}>
+    <Wrap gap="xs">
       {average !== null && (
         <Entry label={t('consumption.yourAverage', { average })}>
           <Line x1={1} x2={16} y1={8} y2={8} {...AVERAGE_LINE} />
@@ -50,6 +50,5 @@ export function Legend({ slots, average }: { slots: Slot[]; average: string | nu
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: space.xs },
-  entry: { maxWidth: '100%' },
+  entry: { maxWidth: '100%', paddingRight: space.md },
 });

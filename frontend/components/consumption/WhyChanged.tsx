@@ -32,19 +32,22 @@ export function WhyChanged({ change }: { change: Change }) {
   const direction = directionOf(difference);
   const moreGas = after.scm - before.scm;
   const hasPrices = before.scm > 0 && after.scm > 0;
+  const isLikeForLike = Math.abs(after.days - before.days) <= USUAL_DAYS_APART;
+  const { icon, tone } = DIRECTION_LOOKS[direction];
 
   return (
     <RowsCard caption={t('consumption.why.title')}>
       <Inline accessible style={styles.verdict}>
-        <IconBadge name={DIRECTION_LOOKS[direction].icon} tone={DIRECTION_LOOKS[direction].tone} />
+        {/* A bill that is lower because it is shorter is no good news. */}
+        <IconBadge name={icon} tone={isLikeForLike ? tone : 'grey'} />
         <Stack fills>
           <Text variant="strong">
             {t(`consumption.why.total.${direction}`, { amount: formatMoney(Math.abs(difference)) })}
           </Text>
           <Text variant="small" colour="secondary">
-            {Math.abs(after.days - before.days) > USUAL_DAYS_APART
-              ? t('consumption.why.days', { count: after.days, before: before.days })
-              : t('consumption.why.was', { amount: formatMoney(before.amount) })}
+            {isLikeForLike
+              ? t('consumption.why.was', { amount: formatMoney(before.amount) })
+              : t('consumption.why.days', { count: after.days, before: before.days })}
           </Text>
         </Stack>
       </Inline>

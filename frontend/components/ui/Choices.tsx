@@ -53,13 +53,14 @@ export function Segmented<Value extends string | number>({
   );
 }
 
-/** One of a few filters or shortcuts. */
+/** One of a few filters or shortcuts. With `fills`, they share the whole line. */
 export function Chips<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: Props<Value>) {
+  fills,
+}: Props<Value> & { fills?: boolean }) {
   return (
     <Wrap role="radiogroup" aria-label={label}>
       {options.map((option) => {
@@ -71,7 +72,7 @@ export function Chips<Value extends string | number>({
             aria-checked={isChosen}
             aria-label={option.spokenLabel}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isChosen && styles.chosenChip]}
+            style={[styles.chip, fills && styles.fillingChip, isChosen && styles.chosenChip]}
           >
             {isChosen && <Icon name="checkmark" size={16} />}
             <Text variant="smallStrong" colour={isChosen ? 'brandText' : 'secondary'}>
@@ -108,5 +109,6 @@ const styles = StyleSheet.create({
     borderColor: colours.rail,
     backgroundColor: colours.card,
   },
+  fillingChip: { flexGrow: 1, paddingHorizontal: space.sm },
   chosenChip: { borderColor: colours.brand, backgroundColor: colours.brandTint },
 });
