@@ -24,12 +24,12 @@ export type Outcome = keyof typeof OUTCOMES;
 
 /** `isStale` means that the server could not be asked again, so "not paid" may no longer be true. */
 export function outcomeOf(
-  { status, failure, refund, redirectUrl }: Payment,
+  { status, failure, refund, redirectUrl, providerSilent }: Payment,
   { isPageOpen = false, isStale = false },
 ): Outcome {
   switch (status) {
     case 'initiated':
-      if (isStale) return 'unknown';
+      if (isStale || providerSilent) return 'unknown';
       if (isPageOpen) return 'paying';
       return redirectUrl === null ? 'overtaken' : 'closed';
     case 'pending':

@@ -139,3 +139,20 @@ test('with the provider down, the payer is told so and can try again', async ({
   await expect(phone.heading('Payment received')).toBeVisible();
   expect(await backend.query('select 1 from payments')).toHaveLength(1);
 });
+
+test('while the provider is silent, nobody is told that no money was taken', async ({
+  phone,
+  backend,
+}) => {
+  await phone.launch({ as: (await given.givenHousehold(backend)).owner });
+  await phone.tap(PAY);
+  const provider = await phone.openPaymentPage(PAY);
+  backend.gateway.health = 'down';
+  await providerSays(backend, 'succeeded');
+  await provider.close();
+  await expect(phone.heading('We cannot check just now')).toBeVisible();
+
+  backend.gateway.health = 'up';
+  await phone.letTimePass(5_000);
+  await expect(phone.heading('Payment received')).toBeVisible();
+});

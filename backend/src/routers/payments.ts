@@ -28,8 +28,8 @@ export const paymentsRouter: Router = async ({ app, route, ctx }) => {
     const view = () => viewPayment(ctx, id, user?.id ?? null);
     const stored = await view();
     if (stored.status === 'success') return stored;
-    await refreshPayment(ctx, id);
-    return view();
+    const answered = await refreshPayment(ctx, id);
+    return { ...(await view()), providerSilent: !answered };
   });
 
   route(listPayments, ({ params, query, role }) =>

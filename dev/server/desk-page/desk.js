@@ -38,8 +38,12 @@ function mover(reference, status) {
 const LISTS = {
   messages: ({ to, text, code }) => row(`To ${to}`, text, copyable(code)),
   logins: ({ who, about, contact }) => row(who, about, copyable(contact)),
-  openItems: ({ reference, status, about, next }) =>
-    row(`${reference} · ${inWords(status)}`, about, ...next.map((move) => mover(reference, move))),
+  matters: ({ reference, status, kind, topic, next }) =>
+    row(
+      `${reference} · ${inWords(status)}`,
+      `${kind}: ${inWords(topic)}`,
+      ...next.map((move) => mover(reference, move.status)),
+    ),
   freeAccounts: ({ name, segment, customerNo, registeredMobile }) =>
     row(name, `${segment}: number, then mobile`, copyable(customerNo), copyable(registeredMobile)),
 };

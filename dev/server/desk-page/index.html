@@ -19,7 +19,7 @@
     <section>
       <h2>Waiting for the office</h2>
       <ul
-        id="openItems"
+        id="matters"
         data-empty="Service requests, complaints and new connections show here."
       ></ul>
     </section>

@@ -68,6 +68,8 @@ const payment = paymentSummary.extend({
   advance: money.nullable(),
   /** The account's dues now. Null for a caller who is not linked. */
   outstanding: money.nullable(),
+  /** The provider was asked just now and did not answer, so the status may be behind. */
+  providerSilent: z.boolean().optional(),
 });
 export type Payment = z.output<typeof payment>;
 

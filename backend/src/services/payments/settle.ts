@@ -47,9 +47,10 @@ export async function settle(ctx: ServerContext, attempt: Attempt, patience = PA
   return answer.state !== 'no_answer';
 }
 
-export async function refreshPayment(ctx: ServerContext, id: string): Promise<void> {
+/** False when the provider was asked and did not answer. */
+export async function refreshPayment(ctx: ServerContext, id: string): Promise<boolean> {
   const [attempt] = await attemptById(ctx, id);
-  if (attempt) await settle(ctx, attempt);
+  return !attempt || settle(ctx, attempt);
 }
 
 /** Brings an account's open payments up to date. Call it before taking the account's lock. */
