@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
 
 import { createApp } from '@/create-app';
 import { openPaymentPage } from '@/lib/device/payment-page';
@@ -19,6 +20,7 @@ const App = createApp(
     crashReporter: consoleReporter,
     files: cachedFiles,
     tokenStore: localTokenStore,
+    MapView: lazy(() => import('./map/drawn-map')),
     openPaymentPage,
   },
 );

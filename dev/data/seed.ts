@@ -10,6 +10,8 @@ import { inviteSampleGuests } from './guests';
 import { load } from './load';
 import { accountsOwnedBy, SAMPLE_LOGINS } from './logins';
 import { sampleRates } from './rates';
+import { SAMPLE_ROADS } from './roads';
+import { SAMPLE_STATIONS } from './stations';
 
 async function loadBilling(ctx: Context, cycles: ReturnType<typeof sampleBilling>) {
   await load(
@@ -43,6 +45,8 @@ async function seed(ctx: Context, day: IsoDate) {
 
   await load(ctx, 'rates', rates);
   await loadContent(ctx, day);
+  await load(ctx, 'stations', SAMPLE_STATIONS);
+  await load(ctx, 'roads', SAMPLE_ROADS);
   await load(ctx, 'accounts', accounts);
   await loadBilling(
     ctx,

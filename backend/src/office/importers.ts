@@ -5,6 +5,7 @@ import { emergencyImport } from '../services/imports/emergency';
 import type { Importer } from '../services/imports/importer';
 import { paymentsImport } from '../services/imports/payments';
 import { ratesImport } from '../services/imports/rates';
+import { roadsImport } from '../services/imports/roads';
 import { stationsImport } from '../services/imports/stations';
 import { statusesImport } from '../services/imports/statuses';
 
@@ -18,4 +19,5 @@ export const IMPORTERS: Importer[] = [
   ...articleImports,
   stationsImport,
   statusesImport,
+  roadsImport,
 ];

@@ -5,6 +5,7 @@ import type { Services } from '@/lib/ports';
 
 import { crashlyticsReporter } from './crashlytics-reporter';
 import { documentFiles } from './document-files';
+import { configuredMap } from './map';
 import { openPaymentPage } from './payment-page';
 import { secureTokenStore } from './secure-token-store';
 
@@ -13,6 +14,7 @@ export function phoneServices(): Services {
     crashReporter: crashlyticsReporter(),
     files: documentFiles,
     tokenStore: secureTokenStore,
+    MapView: configuredMap,
     openPaymentPage,
   };
 }

@@ -1,5 +1,6 @@
 import type { CrashReporter } from './crash-reporter';
 import type { FileStore } from './file-store';
+import type { MapView } from './map-view';
 import type { TokenStore } from './token-store';
 
 /** What the app needs from its platform. An entry point hands in one of each. */
@@ -7,6 +8,8 @@ export interface Services {
   crashReporter: CrashReporter;
   files: FileStore;
   tokenStore: TokenStore;
+  /** Null in a build that has no key for a map. */
+  MapView: MapView | null;
   /** Resolves when the payer is back in the app, which says nothing about the payment. */
   openPaymentPage: (url: string) => Promise<void>;
 }

@@ -12,13 +12,13 @@ const BY_POSITION = 'at-';
 
 // Most likely the column has another heading, and every known station would be added again.
 const NO_IDS = `
-  select min(line) as line, 'id' as column, 'no row has an id. Is the column headed "id"?' as cause
+  select min(line), 'id', 'no row has an id. Is the column headed "id"?'
   from staged having bool_and(id like '${BY_POSITION}%')`;
 
 // Android keeps 2 MB in a row. A station takes its words, and 100 bytes besides.
 const TOO_MANY_FOR_A_PHONE = `
-  select min(line) as line, null as column,
-    'the stations would take more than the 2 MB that a phone can keep. Shorten the addresses' as cause
+  select min(line), null,
+    'the stations would take more than the 2 MB that a phone can keep. Shorten the addresses'
   from staged given full join stations known using (id) where known.withdrawn_at is null
   having sum(100 + octet_length(concat(id, coalesce(given.name, known.name),
     coalesce(given.address, known.address), coalesce(given.hours, known.hours)))) > 2e6`;
