@@ -12,7 +12,8 @@ function sideOf(bills: readonly ChartedBill[]) {
     ...totalUsage(bills),
     days: daysCovered(bills).days,
     gas: added('gas'),
-    taxRate: added('charges') > 0 ? added('tax') / added('charges') : 0,
+    // The least that it can be: the tax was rounded, and a line such as a late fee may bear none.
+    taxRate: added('charges') > 0 ? (added('tax') - bills.length / 2) / added('charges') : 0,
   };
 }
 export type Side = ReturnType<typeof sideOf>;
@@ -44,7 +45,6 @@ export function explainChange(
 ): Change {
   const [before, after] = [sideOf(earlier), sideOf(later)];
   const difference = after.amount - before.amount;
-  // An untaxed line, such as a late fee, makes its bill's rate seem lower than it is.
   const withTax = (paise: Paise) =>
     Math.round(paise * (1 + Math.max(0, before.taxRate, after.taxRate)));
 

@@ -29,7 +29,7 @@ export function totalUsage(items: readonly Usage[]): Usage {
  * A bill is never split: it goes to the period in which it ends. One that only runs a few days
  * over, because the meter was read late, stays with the period that has most of its days.
  */
-function periodOfBill(bill: Period, cycleMonths: number): Period {
+export function periodOfBill(bill: Period, cycleMonths: number): Period {
   const overrun = Math.min(LEEWAY_DAYS, Math.floor((daysIn(bill) - 1) / 2));
   return billingPeriodOf(addDays(bill.periodTo, -overrun), cycleMonths);
 }
