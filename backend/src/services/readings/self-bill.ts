@@ -11,6 +11,7 @@ import { today, type Context } from '../../context';
 import { bills } from '../../db/schema/bills';
 import { meterReadings } from '../../db/schema/meters';
 import { withAccountsLocked } from '../accounts/lock';
+import { lineReader } from '../bills/lines';
 import { postBills } from '../ledger/posting';
 import { attachPhoto } from '../photos/store';
 import { notFound } from '../refusal';
@@ -32,8 +33,14 @@ export async function estimateBill(
   const priced = priceSelfBill(meter, { scm, rates: meter.tariff.rates, today: today(ctx) });
   if (!priced) throw noRate();
 
-  const suggestion = withoutRedDigits(meter, value);
-  return { ...priced, openReading: meter.billedReading, closeReading: value, isHigh, suggestion };
+  return {
+    ...priced,
+    lines: lineReader(meter.tariff)({ ...priced, issuedOn: priced.periodTo }),
+    openReading: meter.billedReading,
+    closeReading: value,
+    isHigh,
+    suggestion: withoutRedDigits(meter, value),
+  };
 }
 
 async function issueBill(tx: Context, customerNo: string, estimate: Estimate): Promise<string> {
