@@ -42,7 +42,7 @@ function GuestRow({ guest, children }: { guest: Guest; children: ReactNode }) {
           </Wrap>
         </Stack>
       </Inline>
-      {children}
+      {children && <Stack style={styles.action}>{children}</Stack>}
     </Wrap>
   );
 }
@@ -90,7 +90,9 @@ export function GuestGroups({ guests, onInviteAgain }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingVertical: space.md },
-  who: { flexGrow: 1, maxWidth: '100%' },
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  // Beside the name the button keeps its own width. On a line of its own, it fills the line.
+  who: { flexGrow: 1000, maxWidth: '100%' },
+  action: { flexGrow: 1, maxWidth: '100%' },
   words: { flexShrink: 1 },
 });
