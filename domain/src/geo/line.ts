@@ -1,5 +1,5 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
 import CheapRuler from 'cheap-ruler';
+import polyline from 'google-polyline';
 
 import type { Point } from './point';
 
@@ -10,8 +10,9 @@ export type Box = [west: number, south: number, east: number, north: number];
 
 export const positionOf = ({ lat, lng }: Point): Position => [lng, lat];
 
-export const encodeLine = (line: Line) => encode(line.map(([lng, lat]) => [lat, lng]));
-export const decodeLine = (text: string): Line => decode(text).map(([lat, lng]) => [lng, lat]);
+export const encodeLine = (line: Line) => polyline.encode(line.map(([lng, lat]) => [lat, lng]));
+export const decodeLine = (text: string): Line =>
+  polyline.decode(text).map(([lat, lng]) => [lng, lat]);
 
 /** A ruler is true only near its own latitude. */
 export const rulerFor = ([, south, , north]: Box) => new CheapRuler((south + north) / 2);
