@@ -14,7 +14,7 @@ export const SAMPLE_LOGINS: SampleLogin[] = [
   {
     contact: '9825012345',
     who: 'A household',
-    about: 'A home with a bill to pay, and a shop that is overdue',
+    about: 'A home with a bill to pay, an overdue shop, and a flat as its guest',
     language: 'en',
   },
   {

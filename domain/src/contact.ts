@@ -16,8 +16,9 @@ export function inFives(tenDigits: string): string {
   return `${tenDigits.slice(0, 5)}\u00A0${tenDigits.slice(5)}`;
 }
 
+/** For reading only: a long address may break before its @, rather than inside a word. */
 export function formatContact(contact: string): string {
-  return isEmail(contact) ? contact : inFives(contact);
+  return isEmail(contact) ? contact.replace('@', '\u200B@') : inFives(contact);
 }
 
 /** "Ramesh K Patel" becomes "R**** P****". The stars never give away a word's length. */
