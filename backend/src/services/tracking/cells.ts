@@ -16,9 +16,18 @@ export const referenceCell: Cell<string> = {
   },
 };
 
-export const statusCell = cell.oneOf(
+const knownStatus = cell.oneOf(
   TRACKED_KINDS.flatMap(({ course }) => Object.keys(course.moves)),
   { canceled: 'cancelled' },
 );
+
+/** An unknown word is let through, to be refused with the moves that its own matter allows. */
+export const statusCell: Cell<string> = {
+  sqlType: 'text',
+  read(written) {
+    const known = knownStatus.read(written);
+    return known instanceof Misread ? cell.identifier.read(written) : known;
+  },
+};
 
 export const noteCell = cell.paragraphs(1000);
