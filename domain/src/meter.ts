@@ -1,4 +1,5 @@
-import { billingPeriodOf } from './billing-period';
+import type { Period } from './billing-period';
+import { periodOfBill } from './consumption/periods';
 import type { IsoDate } from './dates';
 import { parseScaled, sum } from './numbers';
 import type { Segment } from './vocabulary';
@@ -50,13 +51,13 @@ export function withoutRedDigits(dial: Dial, value: number): number | null {
 
 /** The mean use of the latest billing periods that have a bill. `bills` come newest first. */
 export function averageUse(
-  bills: readonly { periodTo: IsoDate; scm: number }[],
+  bills: readonly (Period & { scm: number })[],
   { segment, cycleMonths }: { segment: Segment; cycleMonths: number },
 ): number {
   const byPeriod = new Map<IsoDate, number>();
-  for (const { periodTo, scm } of bills) {
-    const { periodFrom } = billingPeriodOf(periodTo, cycleMonths);
-    byPeriod.set(periodFrom, (byPeriod.get(periodFrom) ?? 0) + scm);
+  for (const bill of bills) {
+    const { periodFrom } = periodOfBill(bill, cycleMonths);
+    byPeriod.set(periodFrom, (byPeriod.get(periodFrom) ?? 0) + bill.scm);
   }
   const latest = [...byPeriod.values()].slice(0, PERIODS_AVERAGED);
   return latest.length > 0 ? sum(latest) / latest.length : USUAL_SCM[segment];

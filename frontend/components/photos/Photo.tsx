@@ -31,5 +31,5 @@ export function SentPhoto({ id, customerNo }: { id: string; customerNo: string |
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 3 / 2, borderRadius: radius.control, backgroundColor: colours.tonal },
+  photo: { aspectRatio: 4 / 3, borderRadius: radius.control, backgroundColor: colours.tonal },
 });

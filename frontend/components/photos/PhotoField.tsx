@@ -1,4 +1,4 @@
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Field, type FieldWords } from '@/components/ui/Field';
 import { Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -6,6 +6,7 @@ import { usePhotoPicker } from '@/hooks/photos/use-photo-picker';
 import { useDraftPhoto, useKeptPhoto } from '@/hooks/photos/use-photos';
 import { useWords } from '@/hooks/use-words';
 
+import { CameraButton } from './CameraButton';
 import { Photo } from './Photo';
 
 interface Props extends FieldWords {
@@ -18,7 +19,8 @@ interface Props extends FieldWords {
   isRequired?: boolean;
 }
 
-export function PhotoField({ form, customerNo, value, onChange, isRequired, ...words }: Props) {
+export function PhotoField(props: Props) {
+  const { form, customerNo, value, onChange, isRequired, label, hint, error } = props;
   const { t } = useWords();
   const uri = useKeptPhoto(value, customerNo);
   const { discard } = useDraftPhoto(value);
@@ -28,43 +30,46 @@ export function PhotoField({ form, customerNo, value, onChange, isRequired, ...w
   };
   const { state, fromCamera, fromLibrary, allowCamera } = usePhotoPicker(form, customerNo, replace);
   const isDenied = state === 'cameraDenied';
+  const isBusy = state === 'working';
 
   if (isDenied && !isRequired) {
     return <Notice tone="grey" icon="camera-outline" body={t('photos.skipped')} />;
   }
   return (
-    <Field {...words} error={state === 'failed' ? t('photos.failed') : words.error}>
-      <Stack gap="sm">
-        {isDenied && <Notice tone="orange" icon="camera-outline" body={t('photos.useLibrary')} />}
-        {uri ? (
-          <>
-            <Photo uri={uri} />
-            <Button
-              kind="dangerTonal"
-              icon="trash-outline"
-              label={t('photos.remove')}
-              onPress={() => replace(null)}
-            />
-          </>
-        ) : state === 'working' ? (
-          <Button kind="tonal" isBusy label={t('photos.working')} onPress={fromCamera} />
-        ) : (
-          <ButtonRow>
-            <Button
-              kind="tonal"
-              icon={isDenied ? 'settings-outline' : 'camera-outline'}
-              label={isDenied ? t('photos.allowCamera') : t('photos.take')}
-              onPress={isDenied ? allowCamera : fromCamera}
-            />
-            <Button
-              kind="tonal"
-              icon="images-outline"
-              label={t('photos.choose')}
-              onPress={fromLibrary}
-            />
-          </ButtonRow>
-        )}
-      </Stack>
+    <Field label={label} error={state === 'failed' ? t('photos.failed') : error}>
+      {uri ? (
+        <Stack gap="sm">
+          <Photo uri={uri} />
+          <Button
+            kind="dangerTonal"
+            icon="trash-outline"
+            label={t('photos.remove')}
+            onPress={() => replace(null)}
+          />
+        </Stack>
+      ) : (
+        <Stack gap="sm">
+          {isDenied ? (
+            <Notice tone="orange" icon="camera-outline" body={t('photos.useLibrary')}>
+              <Button
+                kind="plain"
+                icon="settings-outline"
+                label={t('photos.allowCamera')}
+                onPress={allowCamera}
+              />
+            </Notice>
+          ) : (
+            <CameraButton hint={hint} isBusy={isBusy} onPress={fromCamera} />
+          )}
+          <Button
+            kind="tonal"
+            icon="images-outline"
+            label={t('photos.choose')}
+            isDisabled={isBusy}
+            onPress={fromLibrary}
+          />
+        </Stack>
+      )}
     </Field>
   );
 }

@@ -18,6 +18,7 @@ import { CarriedGas, NotSent } from './ReadingNotices';
 
 interface Props extends HeaderProps {
   account: Account;
+  place: string;
   meter: Meter;
   estimate: Estimate;
   selfBill: ReturnType<typeof useSelfBill>;
@@ -25,6 +26,7 @@ interface Props extends HeaderProps {
 
 export function EstimateStep({
   account: { outstanding },
+  place,
   meter,
   estimate,
   selfBill,
@@ -46,7 +48,7 @@ export function EstimateStep({
       }
     >
       <NotSent error={error} />
-      <Card>
+      <Card caption={place}>
         <Stack>
           <Wrap spread>
             <Text colour="secondary">{t('readings.estimate')}</Text>

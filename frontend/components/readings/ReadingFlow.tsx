@@ -53,6 +53,7 @@ export function ReadingFlow({ account }: { account: Account }) {
       <EstimateStep
         {...step(3)}
         account={account}
+        place={place}
         estimate={estimate}
         selfBill={selfBill}
         onBack={back}

@@ -1,5 +1,5 @@
+import type { Period } from '@neeljyot/domain/billing-period';
 import type { Meter } from '@neeljyot/domain/contracts/readings';
-import type { IsoDate } from '@neeljyot/domain/dates';
 import { averageUse, carriedUse, type MeterChange } from '@neeljyot/domain/meter';
 import { nextSelfBillOn, type BillingState } from '@neeljyot/domain/self-bill';
 
@@ -18,7 +18,7 @@ interface Facts extends BillingState {
   billedReading: number;
   lastReading: number;
   changes: (MeterChange & { id: number })[];
-  recentBills: { periodTo: IsoDate; scm: number }[];
+  recentBills: (Period & { scm: number })[];
   lastSelfBillId: string | null;
   tariff: Tariff;
 }
@@ -37,7 +37,7 @@ const selectFacts = statement<[customerNo: string], Facts>(`
       ${UNBILLED_METER_CHANGES} order by changed_on
     )) as changes,
     to_json(array(
-      select json_build_object('periodTo', period_to, 'scm', scm)
+      select json_build_object('periodFrom', period_from, 'periodTo', period_to, 'scm', scm)
       ${LIVE_BILLS} and total >= 0 and ${BILL_IS_VISIBLE} order by period_to desc limit 60
     )) as "recentBills",
     ${TARIFF} as tariff
