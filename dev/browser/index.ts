@@ -7,6 +7,7 @@ import { openPaymentPage } from '@/lib/device/payment-page';
 import { cachedFiles } from './cached-files';
 import { consoleReporter } from './console-reporter';
 import { localTokenStore } from './local-token-store';
+import { BrowserPdfView } from './pdf-view';
 import { inPhoneFrame } from './phone-frame';
 
 declare global {
@@ -19,6 +20,7 @@ const App = createApp(
   {
     crashReporter: consoleReporter,
     files: cachedFiles,
+    PdfView: BrowserPdfView,
     tokenStore: localTokenStore,
     MapView: lazy(() => import('./map/drawn-map')),
     openPaymentPage,

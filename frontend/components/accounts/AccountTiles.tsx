@@ -13,6 +13,12 @@ interface Place {
 }
 
 const placesOf = (customerNo: string): Place[] => [
+  {
+    name: 'history',
+    icon: 'time-outline',
+    href: `/accounts/${customerNo}/history`,
+    isOpenToGuests: true,
+  },
   { name: 'guests', icon: 'people-outline', href: `/accounts/${customerNo}/guests` },
   { name: 'contacts', icon: 'id-card-outline', href: `/accounts/${customerNo}/contacts` },
 ];

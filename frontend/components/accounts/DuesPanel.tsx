@@ -1,9 +1,10 @@
 import type { Account } from '@neeljyot/domain/contracts/accounts';
 import { formatMoney } from '@neeljyot/domain/money';
 import { formatNumber } from '@neeljyot/domain/numbers';
+import { router } from 'expo-router';
 
 import { PayButton } from '@/components/payments/PayButton';
-import { ButtonRow } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { BrandPanel } from '@/components/ui/Card';
 import { Stack, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -26,6 +27,25 @@ function useSummary({ latestBill, unpaidBills, dueDate }: Account): string {
     : t('accounts.lastBill', { what, amount: formatMoney(total) });
 }
 
+/** Opens the bill that the summary speaks of, or the list when several are unpaid. */
+function ViewBill({ account: { customerNo, latestBill, unpaidBills } }: { account: Account }) {
+  const { t } = useWords();
+  const bill = unpaidBills[0] ?? latestBill;
+  if (!bill) return null;
+  const areMany = unpaidBills.length > 1;
+  return (
+    <Button
+      kind="onBrandOutline"
+      label={t(areMany ? 'bills.viewAll' : 'accounts.viewBill')}
+      onPress={() =>
+        router.navigate(
+          areMany ? `/accounts/${customerNo}/dues` : `/accounts/${customerNo}/bills/${bill.id}`,
+        )
+      }
+    />
+  );
+}
+
 export function DuesPanel({ account }: { account: Account }) {
   const { t } = useWords();
   const summary = useSummary(account);
@@ -46,7 +66,10 @@ export function DuesPanel({ account }: { account: Account }) {
         </Text>
       </Stack>
       {(account.latestBill !== null || outstanding > 0) && (
-        <ButtonRow>{outstanding > 0 && <PayButton account={account} kind="onBrand" />}</ButtonRow>
+        <ButtonRow>
+          {outstanding > 0 && <PayButton account={account} kind="onBrand" />}
+          {account.latestBill && <ViewBill account={account} />}
+        </ButtonRow>
       )}
     </BrandPanel>
   );

@@ -37,6 +37,12 @@ export function BillNotice({ bill }: { bill: BillDetail }) {
       tone="orange"
       title={t('bills.earlierDues', { amount: formatMoney(earlierDues) })}
       body={t('bills.earlierDuesBody')}
-    />
+    >
+      <Button
+        kind="onBrand"
+        label={t('bills.viewUnpaid')}
+        onPress={() => router.navigate(`/accounts/${customerNo}/dues`)}
+      />
+    </Notice>
   );
 }

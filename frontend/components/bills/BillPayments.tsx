@@ -1,6 +1,6 @@
+import { paidFromCredit } from '@neeljyot/domain/bills';
 import type { BillDetail } from '@neeljyot/domain/contracts/bills';
 import { formatMoney } from '@neeljyot/domain/money';
-import { sum } from '@neeljyot/domain/numbers';
 import { router } from 'expo-router';
 
 import { RowsCard } from '@/components/ui/Card';
@@ -8,13 +8,13 @@ import { LinkRow, Row } from '@/components/ui/Row';
 import { PAYMENT_LOOKS } from '@/constants/looks';
 import { useWords } from '@/hooks/use-words';
 
-export function BillPayments({ bill: { paid, payments } }: { bill: BillDetail }) {
+export function BillPayments({ bill }: { bill: BillDetail }) {
   const { t, dates } = useWords();
-  if (paid === 0) return null;
-  const fromCredit = paid - sum(payments.map(({ amount }) => amount));
+  if (bill.paid === 0) return null;
+  const fromCredit = paidFromCredit(bill);
   return (
     <RowsCard caption={t('bills.payments')}>
-      {payments.map(({ id, paidOn, channel, amount }) => (
+      {bill.payments.map(({ id, paidOn, channel, amount }) => (
         <LinkRow
           key={id}
           {...PAYMENT_LOOKS.success}

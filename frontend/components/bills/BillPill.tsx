@@ -1,3 +1,4 @@
+import { isOverdue } from '@neeljyot/domain/bills';
 import type { Bill } from '@neeljyot/domain/contracts/bills';
 
 import { Pill } from '@/components/ui/Pill';
@@ -5,9 +6,9 @@ import { BILL_LOOKS } from '@/constants/looks';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 
-export function BillPill({ bill: { status, dueDate } }: { bill: Bill }) {
+export function BillPill({ bill }: { bill: Pick<Bill, 'status' | 'due' | 'dueDate'> }) {
   const { t } = useWords();
   const today = useToday();
-  if (status !== 'paid' && dueDate < today) return <Pill tone="red" label={t('bills.overdue')} />;
-  return <Pill tone={BILL_LOOKS[status].tone} label={t(`common.billStatus.${status}`)} />;
+  if (isOverdue(bill, today)) return <Pill tone="red" label={t('bills.overdue')} />;
+  return <Pill tone={BILL_LOOKS[bill.status].tone} label={t(`common.billStatus.${bill.status}`)} />;
 }

@@ -2,6 +2,7 @@ import type { Payment } from '@neeljyot/domain/contracts/payments';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
+import { ShareReceipt } from '@/components/bills/ShareReceipt';
 import { SendButton } from '@/components/shell/SendButton';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useOpenPaymentPage, useStartPayment } from '@/hooks/payments/use-start-payment';
@@ -41,6 +42,7 @@ export function PaymentActions({ payment, outcome, onCheck }: Props) {
 
   return (
     <ButtonRow>
+      {next === 'receipt' && <ShareReceipt payment={payment} />}
       {next === 'check' && (
         <Button
           kind="tonal"

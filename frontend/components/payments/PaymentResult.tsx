@@ -2,12 +2,13 @@ import { inFives } from '@neeljyot/domain/contact';
 import type { Payment } from '@neeljyot/domain/contracts/payments';
 import { indianDate } from '@neeljyot/domain/dates';
 import { formatMoney } from '@neeljyot/domain/money';
+import { router } from 'expo-router';
 
 import { RowsCard } from '@/components/ui/Card';
 import { CopyRow } from '@/components/ui/CopyRow';
 import { Message } from '@/components/ui/Message';
 import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
+import { LinkRow, Row } from '@/components/ui/Row';
 import { BILL_LOOKS } from '@/constants/looks';
 import { useWords } from '@/hooks/use-words';
 import { OUTCOMES, type Outcome } from '@/lib/payment-outcome';
@@ -30,18 +31,26 @@ function Details({ payment }: { payment: Payment }) {
         value={paidOn ?? dates.moment(payment.createdAt)}
       />
       <CopyRow label={t('common.reference')} value={payment.reference} />
+      {payment.status === 'success' && (
+        <LinkRow
+          icon="receipt-outline"
+          label={t('bills.viewReceipt')}
+          onPress={() => router.navigate(`/receipts/${payment.id}`)}
+        />
+      )}
     </RowsCard>
   );
 }
 
-function AppliedTo({ payment: { appliedTo, advance } }: { payment: Payment }) {
+function AppliedTo({ payment: { customerNo, appliedTo, advance } }: { payment: Payment }) {
   const { t, dates } = useWords();
   if (appliedTo.length === 0 && !advance) return null;
   return (
     <RowsCard caption={t('payments.appliedTo')}>
       {appliedTo.map(({ billId, periodFrom, periodTo, amount, billStatus }) => (
-        <Row
+        <LinkRow
           key={billId}
+          onPress={() => router.navigate(`/accounts/${customerNo}/bills/${billId}`)}
           label={t('common.billFor', { period: dates.monthsWithYear(periodFrom, periodTo) })}
           hint={formatMoney(amount)}
           value={

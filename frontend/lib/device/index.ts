@@ -7,12 +7,14 @@ import { crashlyticsReporter } from './crashlytics-reporter';
 import { documentFiles } from './document-files';
 import { configuredMap } from './map';
 import { openPaymentPage } from './payment-page';
+import { NativePdfView } from './pdf-view';
 import { secureTokenStore } from './secure-token-store';
 
 export function phoneServices(): Services {
   return {
     crashReporter: crashlyticsReporter(),
     files: documentFiles,
+    PdfView: NativePdfView,
     tokenStore: secureTokenStore,
     MapView: configuredMap,
     openPaymentPage,

@@ -1,12 +1,14 @@
 import type { CrashReporter } from './crash-reporter';
 import type { FileStore } from './file-store';
 import type { MapView } from './map-view';
+import type { PdfView } from './pdf-view';
 import type { TokenStore } from './token-store';
 
 /** What the app needs from its platform. An entry point hands in one of each. */
 export interface Services {
   crashReporter: CrashReporter;
   files: FileStore;
+  PdfView: PdfView;
   tokenStore: TokenStore;
   /** Null in a build that has no key for a map. */
   MapView: MapView | null;
