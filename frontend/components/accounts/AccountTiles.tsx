@@ -13,6 +13,7 @@ interface Place {
 }
 
 const placesOf = (customerNo: string): Place[] => [
+  { name: 'readings', icon: 'speedometer-outline', href: `/accounts/${customerNo}/reading` },
   {
     name: 'history',
     icon: 'time-outline',
