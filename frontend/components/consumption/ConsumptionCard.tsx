@@ -2,6 +2,7 @@ import { compare } from '@neeljyot/domain/consumption/figures';
 import { billedIn, earlierPeriods, slotsIn } from '@neeljyot/domain/consumption/ranges';
 import type { Account } from '@neeljyot/domain/contracts/accounts';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, RowsCard } from '@/components/ui/Card';
@@ -24,7 +25,8 @@ const MOST_BARS = 6;
 /** The Dashboard's small chart, which opens the full one. */
 export function ConsumptionCard({ account: { customerNo, cycleMonths } }: { account: Account }) {
   const { t, changeOnLastBill } = useChartWords();
-  const unit = useChartUnit();
+  // This card stays mounted behind the full chart, and must not hold up the toggle there.
+  const unit = useDeferredValue(useChartUnit());
   const today = useToday();
   const { data: history, isPending } = useConsumption(customerNo);
   if (isPending) return <Skeleton cards={1} />;

@@ -1,4 +1,3 @@
-import { explainChange } from '@neeljyot/domain/consumption/change';
 import {
   billedIn,
   earlierPeriods,
@@ -10,7 +9,7 @@ import type { Account } from '@neeljyot/domain/contracts/accounts';
 import type { BilledPeriod } from '@neeljyot/domain/contracts/consumption';
 import type { IsoDate } from '@neeljyot/domain/dates';
 import { formatFinancialYear, historyYears } from '@neeljyot/domain/financial-year';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { Chips } from '@/components/ui/Choices';
 import { Message } from '@/components/ui/Message';
@@ -21,7 +20,7 @@ import { ChartCard } from './ChartCard';
 import { PeriodDetails } from './PeriodDetails';
 import { PeriodList } from './PeriodList';
 import { UnitToggle } from './UnitToggle';
-import { WhyChanged } from './WhyChanged';
+import { WhyPeriodChanged } from './WhyChanged';
 
 interface Props {
   account: Account;
@@ -33,22 +32,21 @@ function ChosenPeriod({ account, history, slots }: Props & { slots: Slot[] }) {
   const [picked, setPicked] = useState<IsoDate>();
   const startingOn = (day?: IsoDate) => slots.find(({ periodFrom }) => periodFrom === day);
   const slot = startingOn(picked) ?? startingOn(billedIn(slots).at(-1)?.periodFrom);
-  if (!slot) return null;
+  // The bars answer a tap first, and the cards under them follow.
+  const detailed = useDeferredValue(slot);
+  if (!slot || !detailed) return null;
 
-  const { previous } = earlierPeriods(slot, history);
   return (
     <>
       <ChartCard
         slots={slots}
         slot={slot}
         chosen={slots.indexOf(slot)}
-        previous={previous}
+        previous={earlierPeriods(slot, history).previous}
         onChoose={(index) => setPicked((slots[index] ?? slot).periodFrom)}
       />
-      <PeriodDetails customerNo={account.customerNo} slot={slot} history={history} />
-      {previous && slot.billed && (
-        <WhyChanged change={explainChange(previous.bills, slot.billed.bills)} />
-      )}
+      <PeriodDetails customerNo={account.customerNo} slot={detailed} history={history} />
+      <WhyPeriodChanged slot={detailed} history={history} />
     </>
   );
 }

@@ -42,14 +42,21 @@ const framing = ({ width, height, least, most }: Canvas) => ({
 const Nothing = () => null;
 
 /** Only the lines. The figures beside them are real text, which follows the reader's text size. */
-export function Grid({ canvas, ticks }: { canvas: Canvas; ticks: number[] }) {
+export function Grid({ lines, height }: { lines: number; height: number }) {
+  // Stretched to fit, so that neither a new unit nor a new width has to draw it again.
+  const canvas = { width: 100, height, least: 0, most: lines - 1 };
   return (
-    <Svg width={canvas.width} height={canvas.height}>
+    <Svg
+      width="100%"
+      height={height}
+      viewBox={`0 0 ${canvas.width} ${height}`}
+      preserveAspectRatio="none"
+    >
       <VictoryAxis
         {...framing(canvas)}
         dependentAxis
         crossAxis={false}
-        tickValues={ticks}
+        tickValues={Array.from({ length: lines }, (_, index) => index)}
         axisComponent={<Nothing />}
         tickComponent={<Nothing />}
         tickLabelComponent={<Nothing />}

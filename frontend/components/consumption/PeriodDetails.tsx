@@ -4,6 +4,7 @@ import { earlierPeriods, type Slot } from '@neeljyot/domain/consumption/ranges';
 import type { BilledPeriod, ChartedBill } from '@neeljyot/domain/contracts/consumption';
 import { formatMoney } from '@neeljyot/domain/money';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
@@ -22,7 +23,7 @@ interface Props {
 /** Everything about the chosen bar, and the way to its bills. */
 export function PeriodDetails({ customerNo, slot: { billed, includedIn }, history }: Props) {
   const { t, dates, figure, roughFigure, nameOf, changeOf } = useChartWords();
-  const unit = useChartUnit();
+  const unit = useDeferredValue(useChartUnit());
   const open = ({ id }: ChartedBill) => router.navigate(`/accounts/${customerNo}/bills/${id}`);
 
   if (includedIn) {

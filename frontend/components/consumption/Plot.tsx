@@ -84,9 +84,9 @@ export function Plot({ size, slots, unit, chosen, average = null, children }: Pr
       <Stack fills>
         <View aria-hidden style={{ height }}>
           {isFull && <View style={[styles.band, { left: chosen * column, width: column }]} />}
-          {isFull && width > 0 && (
+          {isFull && (
             <View>
-              <Grid canvas={canvas} ticks={ticks} />
+              <Grid lines={ticks.length} height={height} />
             </View>
           )}
           <Animated.View

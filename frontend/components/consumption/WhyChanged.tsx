@@ -1,6 +1,13 @@
 import { formatPrice } from '@neeljyot/domain/bill-lines';
-import { explainBill, type Change, type Side } from '@neeljyot/domain/consumption/change';
+import {
+  explainBill,
+  explainChange,
+  type Change,
+  type Side,
+} from '@neeljyot/domain/consumption/change';
 import { directionOf } from '@neeljyot/domain/consumption/figures';
+import { earlierPeriods, type Slot } from '@neeljyot/domain/consumption/ranges';
+import type { BilledPeriod } from '@neeljyot/domain/contracts/consumption';
 import { formatMoney, toRupees, type Paise } from '@neeljyot/domain/money';
 import { StyleSheet } from 'react-native';
 
@@ -26,7 +33,7 @@ const SCM_FOR_A_FINE_PRICE = 100;
 const priceOf = ({ gas, scm }: Side) =>
   formatPrice(toRupees(scm > SCM_FOR_A_FINE_PRICE ? gas / scm : Math.round(gas / scm)));
 
-export function WhyChanged({ change }: { change: Change }) {
+function WhyChanged({ change }: { change: Change }) {
   const { t, figure } = useChartWords();
   const { before, after, difference, use, price, other } = change;
   const direction = directionOf(difference);
@@ -78,6 +85,12 @@ export function WhyChanged({ change }: { change: Change }) {
       )}
     </RowsCard>
   );
+}
+
+export function WhyPeriodChanged({ slot, history }: { slot: Slot; history: BilledPeriod[] }) {
+  const { previous } = earlierPeriods(slot, history);
+  if (!previous || !slot.billed) return null;
+  return <WhyChanged change={explainChange(previous.bills, slot.billed.bills)} />;
 }
 
 /** For Bill Detail. It shows nothing where there is no earlier bill to compare with. */
