@@ -4,7 +4,7 @@ import type { Fault } from './faults';
 import { bestBy, type Fit, type RawRow } from './files';
 
 /** Any number of columns headed `prefix:LABEL`, read into one list. */
-export interface LabelledAmounts {
+interface LabelledAmounts {
   prefix: string;
   cell: Cell<number | null>;
 }
