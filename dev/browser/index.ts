@@ -2,11 +2,14 @@ import { registerRootComponent } from 'expo';
 import { lazy } from 'react';
 
 import { createApp } from '@/create-app';
+import { backendPushChannel } from '@/lib/device/backend-push-channel';
 import { openPaymentPage } from '@/lib/device/payment-page';
 
+import { withLocalPush } from '../phone/local-push-channel';
 import { cachedFiles } from './cached-files';
 import { consoleReporter } from './console-reporter';
 import { localTokenStore } from './local-token-store';
+import { MonthCalendar } from './month-calendar';
 import { BrowserPdfView } from './pdf-view';
 import { inPhoneFrame } from './phone-frame';
 
@@ -21,9 +24,11 @@ const App = createApp(
     crashReporter: consoleReporter,
     files: cachedFiles,
     PdfView: BrowserPdfView,
+    push: withLocalPush(backendPushChannel()),
     tokenStore: localTokenStore,
     MapView: lazy(() => import('./map/drawn-map')),
     openPaymentPage,
+    DatePicker: MonthCalendar,
   },
 );
 

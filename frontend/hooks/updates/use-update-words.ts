@@ -1,0 +1,25 @@
+import type { Update } from '@neeljyot/domain/contracts/updates';
+import { formatMoney } from '@neeljyot/domain/money';
+
+import { useWords } from '@/hooks/use-words';
+
+/** An update as one sentence, for its toast and for the list. */
+export function useUpdateWords() {
+  const { t, dates } = useWords();
+  return (update: Update): string => {
+    switch (update.kind) {
+      case 'bill':
+        return t('updates.bill', { amount: formatMoney(update.amount) });
+      case 'payment':
+        return t(`updates.payment.${update.status}`, { amount: formatMoney(update.amount) });
+      case 'request':
+        return t(`updates.request.${update.status}`, {
+          service: t(`common.requestType.${update.type}`),
+          amount: formatMoney(update.amount ?? 0),
+          day: update.date && dates.weekday(update.date),
+        });
+      case 'complaint':
+        return t(`updates.complaint.${update.status}`, { reference: update.reference });
+    }
+  };
+}
