@@ -14,6 +14,7 @@ interface Place {
 
 const placesOf = (customerNo: string): Place[] => [
   { name: 'readings', icon: 'speedometer-outline', href: `/accounts/${customerNo}/reading` },
+  { name: 'requests', icon: 'construct-outline', href: `/accounts/${customerNo}/requests` },
   {
     name: 'history',
     icon: 'time-outline',

@@ -12,6 +12,7 @@ import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Message } from '@/components/ui/Message';
+import { UpdatesBell } from '@/components/updates/UpdatesBell';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
 import { useWords } from '@/hooks/use-words';
 
@@ -52,7 +53,13 @@ export function Home() {
   const accounts = useAccounts();
   const totalDue = useTotalDue(accounts.data);
   return (
-    <Screen isTabRoot isRefreshable title={t('accounts.title')} subtitle={totalDue}>
+    <Screen
+      isTabRoot
+      isRefreshable
+      title={t('accounts.title')}
+      subtitle={totalDue}
+      action={<UpdatesBell />}
+    >
       <OpenPayments />
       <Invitations />
       <Loaded query={accounts}>{(list) => <AccountList accounts={list} />}</Loaded>

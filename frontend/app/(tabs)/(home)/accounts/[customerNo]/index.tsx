@@ -5,6 +5,7 @@ import { AccountTiles } from '@/components/accounts/AccountTiles';
 import { DuesPanel } from '@/components/accounts/DuesPanel';
 import { UnlinkCard } from '@/components/accounts/UnlinkCard';
 import { ConsumptionCard } from '@/components/consumption/ConsumptionCard';
+import { OpenRequests } from '@/components/requests/OpenRequests';
 import { Screen } from '@/components/shell/Screen';
 import { SavedAt } from '@/components/shell/Loaded';
 import { IconButton } from '@/components/ui/Button';
@@ -35,6 +36,7 @@ export default function DashboardScreen() {
         >
           <SavedAt query={accounts} />
           <DuesPanel account={account} />
+          <OpenRequests account={account} />
           <ConsumptionCard account={account} />
           <AccountTiles account={account} />
           {account.role === 'guest' && <UnlinkCard account={account} />}
