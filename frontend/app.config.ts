@@ -2,6 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND = '#0a7ea4';
 
+// Optional. With a key, the native projects get Google's map. Without one, `hasMapKey` tells the
+// app to show the station lists alone. Set it alike for the native build and for the bundle.
+const mapKey = process.env.GOOGLE_MAPS_API_KEY as string | undefined;
+
 export default (): ExpoConfig => ({
   name: 'Neeljyot',
   slug: 'neeljyot',
@@ -18,6 +22,15 @@ export default (): ExpoConfig => ({
   plugins: [
     'expo-router',
     'expo-secure-store',
+    ['react-native-maps', { androidGoogleMapsApiKey: mapKey, iosGoogleMapsApiKey: mapKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'To find the CNG stations and emergency numbers near you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
     [
       'expo-image-picker',
       {
@@ -31,5 +44,6 @@ export default (): ExpoConfig => ({
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: BRAND },
     ],
   ],
+  extra: { hasMapKey: Boolean(mapKey) },
   experiments: { typedRoutes: true, reactCompiler: true },
 });

@@ -26,7 +26,11 @@ const WAYS = {
   },
 
   async current(): Promise<Finding> {
-    const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
+    const known = await Location.getForegroundPermissionsAsync();
+    const { granted, canAskAgain } =
+      known.granted || !known.canAskAgain
+        ? known
+        : await Location.requestForegroundPermissionsAsync();
     if (!granted) return { trouble: canAskAgain ? 'denied' : 'blocked' };
     const recent = await Location.getLastKnownPositionAsync({ maxAge: STILL_TRUE_FOR });
     if (recent) return findingOf(recent);
@@ -46,8 +50,9 @@ export function usePosition(way: keyof typeof WAYS, isWanted = true) {
     queryFn: () => WAYS[way]().catch(() => findingOf(null)),
     enabled: isWanted,
     staleTime: 0,
-    // Closing the permission dialog counts as a return to the app, and must not open it again.
-    refetchOnWindowFocus: ({ state }) => state.data?.position !== undefined,
+    // Closing one of the system's dialogs counts as a return to the app, and must not reopen it.
+    refetchOnWindowFocus: ({ state: { data } }) =>
+      data?.position !== undefined || data?.trouble === 'blocked',
     refetchOnReconnect: false,
   });
   return { ...data, isLocating: isFetching, locate: () => void refetch() };

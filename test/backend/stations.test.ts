@@ -83,14 +83,14 @@ test('swapped or missing coordinates refuse the whole file', async () => {
 
 test('a withdrawn station stays out through later imports, until it is restored', async () => {
   expect(await listedIds()).toEqual(['S1', 'S2']);
-  expect((await office(backend, 'stations', 'withdraw', 'S2')).stdout).toContain('Vesu CNG');
+  expect((await office(backend, 'withdraw', 'stations', 'S2')).stdout).toContain('Vesu CNG');
   expect((await officeImport(backend, 'stations', FILE)).stdout).toContain('S2 is withdrawn');
   expect(await listedIds()).toEqual(['S1']);
   expect((await office(backend, 'list', 'stations')).stdout).toContain('S2');
 
-  await office(backend, 'stations', 'restore', 'S2');
+  await office(backend, 'restore', 'stations', 'S2');
   expect(await listedIds()).toEqual(['S1', 'S2']);
-  expect((await office(backend, 'stations', 'withdraw', 'S9')).exitCode).toBe(1);
+  expect((await office(backend, 'withdraw', 'stations', 'S9')).exitCode).toBe(1);
 });
 
 test('a row without an id is known by its position, but a file without any is refused', async () => {

@@ -11,6 +11,7 @@ import { pathOf, pixelOf, type Camera, type Size } from './camera';
 import { SEA } from './sea';
 
 const LAND = '#f1f3ec';
+const BUILT_UP = '#e6e7e1';
 const WATER = '#c9e3ef';
 const ROAD_LOOKS: Record<Highway, { stroke: string; strokeWidth: number }> = {
   motorway: { stroke: '#eea85a', strokeWidth: 2.5 },
@@ -25,6 +26,7 @@ const STROKE = {
   fill: 'none',
 } as const;
 const LABEL = { size: 12, room: { across: 84, down: 34 } };
+const STREET_SCALE = 500;
 const MARKER_RADIUS = 20;
 
 interface Pixel {
@@ -40,11 +42,28 @@ interface Props {
   route?: Line;
 }
 
-function Roads() {
+/** Without their real outlines, towns are discs that shrink down the list. */
+const TOWNS = CITIES.map((city, rank) => (
+  <path
+    key={city.id}
+    d={`${pathOf([[positionOf(city)]])}Z`}
+    stroke={BUILT_UP}
+    strokeLinecap="round"
+    strokeWidth={0.035 + 0.17 / (1 + rank / 2)}
+  />
+));
+
+function Roads({ boldness }: { boldness: number }) {
   const roads = useRoads().data?.roads ?? [];
   return roads
     .map(({ highway, lines }) => (
-      <path key={highway} d={pathOf(lines.map(decodeLine))} {...STROKE} {...ROAD_LOOKS[highway]} />
+      <path
+        key={highway}
+        d={pathOf(lines.map(decodeLine))}
+        {...STROKE}
+        stroke={ROAD_LOOKS[highway].stroke}
+        strokeWidth={ROAD_LOOKS[highway].strokeWidth * boldness}
+      />
     ))
     .reverse();
 }
@@ -110,8 +129,9 @@ export function Drawing(props: Props) {
   return (
     <svg aria-hidden {...size} style={{ position: 'absolute', background: LAND }}>
       <g transform={`translate(${left} ${top}) scale(${camera.scale})`}>
+        {TOWNS}
         <path d={pathOf([SEA])} fill={WATER} />
-        <Roads />
+        <Roads boldness={camera.scale > STREET_SCALE ? 2.2 : 1} />
         {route && (
           <>
             <path d={pathOf([route])} {...STROKE} stroke={colours.card} strokeWidth={8} />

@@ -80,7 +80,6 @@ export function longestGap(passings: Passing<Station>[], routeKm: number) {
   ];
   return inPairs(marks)
     .map(([from, to]) => ({
-      fromKm: from.alongKm,
       km: to.alongKm - from.alongKm,
       after: from.place,
       before: to.place,

@@ -8,7 +8,6 @@ import { listCommand } from './list';
 import { meterCommand } from './meter';
 import { reconcileCommand } from './reconcile';
 import { releaseCommand } from './release';
-import { stationsCommand } from './stations';
 import { statusCommand } from './status';
 import { verifyCommand } from './verify';
 import { voidCommand } from './void';
@@ -27,5 +26,4 @@ export const COMMANDS: OfficeCommand[] = [
   meterCommand,
   releaseCommand,
   withdrawCommand,
-  stationsCommand,
 ];

@@ -19,6 +19,8 @@ const SCALE = 1e5;
 const SHIFT = 1e7;
 /** About 20 m. */
 const TOLERANCE = 20;
+/** Simplifying recurses, and at worst takes the square of its points, so it is given few at once. */
+const LONGEST_RUN = 250;
 
 const spotOf = ([lng, lat]: Position): Spot =>
   Math.round(lng * SCALE) * SHIFT + Math.round(lat * SCALE);
@@ -27,7 +29,10 @@ const endsOf = (spots: Spot[]) => [spots[0], spots.at(-1)] as [Spot, Spot];
 
 function simplifiedLine(spots: Spot[]): Line {
   const points = spots.map((spot) => ({ x: Math.floor(spot / SHIFT), y: spot % SHIFT }));
-  return simplify(points, TOLERANCE).map(({ x, y }) => [x / SCALE, y / SCALE]);
+  const kept = points.slice(0, 1);
+  for (let start = 0; start < points.length - 1; start += LONGEST_RUN)
+    kept.push(...simplify(points.slice(start, start + LONGEST_RUN + 1), TOLERANCE).slice(1));
+  return kept.map(({ x, y }) => [x / SCALE, y / SCALE]);
 }
 
 /** A piece that the file has twice comes out once. */

@@ -1,11 +1,10 @@
 import { STATION_STATUSES } from '@neeljyot/domain/vocabulary';
 
 import { statement } from '../../db/statement';
-import { feedChanged } from '../feeds';
 import * as cell from '../tables/cells';
 import { latitude, longitude } from '../tables/coordinates';
 import { tableImport } from './table-import';
-import { upsert } from './upsert';
+import { upsertFeed } from './upsert';
 
 /** Begins the id of a station that the file gave none. */
 const BY_POSITION = 'at-';
@@ -28,7 +27,9 @@ const withdrawnAmong = statement<unknown[], { id: string }>(`
   where line between $1 and $2 and withdrawn_at is not null order by line`);
 
 // What the file leaves empty stays as it was: a list of new positions reopens no closed station.
-const save = upsert(`
+const save = upsertFeed(
+  'stations',
+  `
   insert into stations as s (id, name, lat, lng, address, hours, status)
   select id, given.name, given.lat, given.lng, coalesce(given.address, known.address, ''),
     coalesce(given.hours, known.hours, ''), coalesce(given.status, known.status, 'open')
@@ -37,7 +38,8 @@ const save = upsert(`
     name = excluded.name, lat = excluded.lat, lng = excluded.lng,
     address = excluded.address, hours = excluded.hours, status = excluded.status
   where (s.name, s.lat, s.lng, s.address, s.hours, s.status) is distinct from (
-    excluded.name, excluded.lat, excluded.lng, excluded.address, excluded.hours, excluded.status)`);
+    excluded.name, excluded.lat, excluded.lng, excluded.address, excluded.hours, excluded.status)`,
+);
 
 export const stationsImport = tableImport({
   name: 'stations',
@@ -57,12 +59,11 @@ export const stationsImport = tableImport({
   },
   checkSql: [NO_IDS, TOO_MANY_FOR_A_PHONE],
   async write(tx, batch, summary) {
-    await feedChanged(tx, 'stations');
     await save(tx, batch, summary);
     for (const { id, line } of await batch.rows())
       if (id?.startsWith(BY_POSITION))
         summary.note(`Line ${line} is known by its position: ${id}.`);
     for (const { id } of await withdrawnAmong(tx, batch.first, batch.last))
-      summary.note(`${id} is withdrawn, and stays hidden until "stations restore".`);
+      summary.note(`${id} is withdrawn, and stays hidden until "restore stations".`);
   },
 });
