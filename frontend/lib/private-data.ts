@@ -1,6 +1,9 @@
+import { getPayment } from '@neeljyot/domain/contracts/payments';
+
 import type { FileStore } from '@/lib/ports/file-store';
-import { accountScope, scopeOfStorageKey } from '@/lib/query/api-query';
+import { accountScope } from '@/lib/query/api-query';
 import { queryClient } from '@/lib/query/client';
+import { savedCopies } from '@/lib/query/saved-copies';
 import { storage } from '@/lib/storage';
 import { keepDrafts } from '@/stores/drafts';
 import { useOpenPayments } from '@/stores/open-payments';
@@ -12,7 +15,8 @@ export const folderFor = (customerNo: string | null) =>
 async function wipeScopes(files: FileStore, isDoomed: (scope: string) => boolean) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => isDoomed(String(queryKey[0])) });
   keepDrafts(({ customerNo }) => !isDoomed(folderFor(customerNo)));
-  await storage.removeWhere((key) => isDoomed(scopeOfStorageKey(key) ?? 'public'));
+  const doomed = (await savedCopies()).filter(({ scope }) => isDoomed(scope));
+  await Promise.all(doomed.map(({ key }) => storage.removeItem(key)));
   for (const folder of (await files.folders()).filter(isDoomed)) await files.remove(folder);
 }
 
@@ -21,8 +25,27 @@ export async function forgetUser(files: FileStore): Promise<void> {
   await wipeScopes(files, (scope) => scope !== 'public');
 }
 
+/** A session can also end unseen: its token is lost, or the app is killed while it wipes. */
+export async function forgetAbsentUser(files: FileStore): Promise<void> {
+  if ((await savedCopies()).some(({ scope }) => scope !== 'public')) await forgetUser(files);
+}
+
+/** A payment is opened by its id alone, so only its copy tells which account it belongs to. */
+async function keepPaymentsOf(customerNos: string[]) {
+  for (const { key } of (await savedCopies()).filter(({ path }) => path === getPayment.path)) {
+    const text = await storage.getItem(key);
+    if (!customerNos.some((customerNo) => text?.includes(`"customerNo":"${customerNo}"`)))
+      await storage.removeItem(key);
+  }
+}
+
 /** An account that was unlinked, or whose guest was revoked, leaves the phone. */
-export function forgetAccountsOtherThan(files: FileStore, customerNos: string[]): Promise<void> {
+export async function forgetAccountsOtherThan(
+  files: FileStore,
+  customerNos: string[],
+): Promise<void> {
   const kept: string[] = ['public', 'user', ...customerNos.map(accountScope)];
-  return wipeScopes(files, (scope) => !kept.includes(scope));
+  const isLost = (scope: string) => !kept.includes(scope);
+  if ((await savedCopies()).some(({ scope }) => isLost(scope))) await keepPaymentsOf(customerNos);
+  await wipeScopes(files, isLost);
 }

@@ -7,7 +7,7 @@ import { setApiUrl } from '@/lib/api/client';
 import { watchConnectivity } from '@/lib/connectivity';
 import { startTranslations } from '@/lib/i18n';
 import type { Services } from '@/lib/ports';
-import { forgetUser } from '@/lib/private-data';
+import { forgetAbsentUser, forgetUser } from '@/lib/private-data';
 import { useDrafts } from '@/stores/drafts';
 import { useOpenPayments } from '@/stores/open-payments';
 import { usePreferences } from '@/stores/preferences';
@@ -21,6 +21,7 @@ async function restoreSession({ tokenStore, files }: Services) {
     usePreferences.setState({ deviceId: randomUUID() });
   }
   useSession.setState({ token: await tokenStore.read().catch(() => null) });
+  if (useSession.getState().token === null) await forgetAbsentUser(files).catch(() => undefined);
 
   useSession.subscribe(({ token }, before) => {
     if (token === before.token) return;

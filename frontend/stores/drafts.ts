@@ -1,14 +1,19 @@
+import * as z from 'zod';
+
 import { savedStore } from './saved-store';
 
-export interface Draft {
+const savedDraft = z.object({
   /** The account that it is about, so that it can go when the account does. */
-  customerNo: string | null;
+  customerNo: z.string().nullable(),
   /** Made once, and sent with every try: a try that timed out may have arrived. */
-  idempotencyKey: string;
-  values: object;
-}
+  idempotencyKey: z.string(),
+  values: z.custom<object>((values) => typeof values === 'object'),
+});
+type Draft = z.output<typeof savedDraft>;
 
-export const useDrafts = savedStore<{ byName: Record<string, Draft> }>('drafts', { byName: {} });
+export const useDrafts = savedStore('drafts', {
+  byName: z.record(z.string(), savedDraft).catch({}),
+});
 
 export function saveDraft(name: string, draft: Draft) {
   useDrafts.setState(({ byName }) => ({ byName: { ...byName, [name]: draft } }));

@@ -1,9 +1,10 @@
+import * as z from 'zod';
 import { create } from 'zustand';
 
 import { savedStore } from './saved-store';
 
 /** Payments started on this phone whose end the payer has not yet seen. */
-export const useOpenPayments = savedStore<{ ids: string[] }>('open-payments', { ids: [] });
+export const useOpenPayments = savedStore('open-payments', { ids: z.array(z.string()).catch([]) });
 
 const without = (id: string) => useOpenPayments.getState().ids.filter((other) => other !== id);
 

@@ -1,6 +1,7 @@
 import { useForgetLostAccounts } from '@/hooks/accounts/use-accounts';
 import { useTellServerTheLanguage } from '@/hooks/auth/use-me';
 import { useNoteOpenAccount } from '@/hooks/emergency/use-emergency-area';
+import { useSaveForOffline } from '@/hooks/offline/use-save-for-offline';
 import { usePaymentWatcher } from '@/hooks/payments/use-payment-watcher';
 
 /** What goes on whichever screen is open. It draws nothing, so its changes redraw no screen. */
@@ -8,6 +9,7 @@ export function BackgroundWork() {
   useForgetLostAccounts();
   useNoteOpenAccount();
   usePaymentWatcher();
+  useSaveForOffline();
   useTellServerTheLanguage();
   return null;
 }

@@ -6,27 +6,21 @@ import {
 import { queryOptions, type QueryPersister } from '@tanstack/react-query';
 
 import { call } from '@/lib/api/client';
-import { storage } from '@/lib/storage';
-import { useSession } from '@/stores/session';
+
+import { CACHE_PREFIX, cacheStorage } from './saved-copies';
 
 /** Whose data it is, which decides when it is wiped: never, at sign-out, or with the account. */
 export type Scope = 'public' | 'user' | `account-${string}`;
 
 export const accountScope = (customerNo: string): Scope => `account-${customerNo}`;
 
-const CACHE_PREFIX = 'cache';
-
-/** The scope of a cached query's storage key. Other keys have none. */
-export const scopeOfStorageKey = (key: string) => /^cache-\["([^"]+)"/.exec(key)?.[1];
-
-function persisterFor<Data>(scope: Scope, contract: Contract): QueryPersister<Data> {
-  const mayKeep = () => scope === 'public' || useSession.getState().token !== null;
+function persisterFor<Data>(contract: Contract): QueryPersister<Data> {
   const { persisterFn } = experimental_createQueryPersister({
     prefix: CACHE_PREFIX,
     maxAge: Infinity,
     // The library's own refetch leaves a failure unhandled, which would be reported as a crash.
     refetchOnRestore: false,
-    storage: { ...storage, setItem: (key, value) => mayKeep() && storage.setItem(key, value) },
+    storage: cacheStorage,
     deserialize(text) {
       const saved = JSON.parse(text) as PersistedQuery;
       // A copy that is damaged, or of an older shape, throws here and is fetched afresh.
@@ -43,7 +37,8 @@ function persisterFor<Data>(scope: Scope, contract: Contract): QueryPersister<Da
     };
     const data = await persisterFn(askServer, context, query);
     const { client, queryKey } = context;
-    if (answer.isSavedCopy) setTimeout(() => void client.refetchQueries({ queryKey, exact: true }));
+    if (answer.isSavedCopy)
+      setTimeout(() => void client.refetchQueries({ queryKey, exact: true, type: 'active' }));
     return data;
   };
 }
@@ -57,6 +52,6 @@ export function apiQuery<C extends Contract>(
   return queryOptions<ResponseOf<C>>({
     queryKey: [scope, contract.path, request],
     queryFn: () => call(contract, request),
-    persister: persisterFor(scope, contract),
+    persister: persisterFor(contract),
   });
 }

@@ -1,0 +1,79 @@
+import type { Account } from '@neeljyot/domain/contracts/accounts';
+import { ARTICLE_KINDS } from '@neeljyot/domain/contracts/content';
+import { HOUR } from '@neeljyot/domain/dates';
+
+import { billHistoryQuery, billQuery, paymentHistoryQuery } from '@/hooks/bills/bill-queries';
+import { roadsQuery } from '@/hooks/cng/use-roads';
+import { stationsQuery } from '@/hooks/cng/use-stations';
+import { consumptionQuery } from '@/hooks/consumption/use-consumption';
+import { contactsQuery } from '@/hooks/contacts/use-contacts';
+import { guestsQuery } from '@/hooks/guests/use-guests';
+import { articlesQuery } from '@/hooks/information/use-articles';
+import { ratesQuery } from '@/hooks/information/use-rates';
+import { paymentQuery } from '@/hooks/payments/payment-query';
+import { meterQuery } from '@/hooks/readings/use-meter';
+import { accountScope } from '@/lib/query/api-query';
+import { saveAhead, saveIfDue, type Batch } from '@/lib/query/save-ahead';
+import { trimSavedCopies } from '@/lib/query/saved-copies';
+
+const MOST_ACCOUNTS = 20;
+const RECEIPTS_PER_ACCOUNT = 3;
+
+async function saveInformation() {
+  await saveAhead(ratesQuery);
+  for (const kind of ARTICLE_KINDS) await saveAhead(articlesQuery(kind));
+}
+
+async function saveAccount({ customerNo, role, latestBill, unpaidBills }: Account) {
+  const bills = await saveAhead(billHistoryQuery(customerNo));
+  const payments = await saveAhead(paymentHistoryQuery(customerNo));
+  await saveAhead(consumptionQuery(customerNo));
+
+  const wanted = [latestBill ?? [], unpaidBills, bills].flat();
+  for (const [id, due] of new Map(wanted.map((bill) => [bill.id, bill.due])))
+    await saveAhead(
+      billQuery(customerNo, id),
+      (saved) => due + saved.due + saved.earlierDues === 0,
+    );
+
+  const received = payments.filter(({ status }) => status === 'success');
+  for (const { id, status, refund } of received.slice(0, RECEIPTS_PER_ACCOUNT))
+    await saveAhead(
+      paymentQuery(id),
+      (saved) => saved.status === status && saved.refund === refund,
+    );
+
+  if (role !== 'owner') return;
+  await saveAhead(meterQuery(customerNo));
+  await saveAhead(guestsQuery(customerNo));
+  await saveAhead(contactsQuery(customerNo));
+}
+
+/** They are large, so a link too slow for them is not made to try again at once. */
+const saveMaps = () =>
+  saveAhead(stationsQuery)
+    .then(() => saveAhead(roadsQuery))
+    .catch(() => undefined);
+
+const batchesFor = (accounts: Account[] | undefined): Batch[] => [
+  { scope: 'public', name: 'information', goodFor: HOUR, save: saveInformation },
+  ...(accounts ?? []).slice(0, MOST_ACCOUNTS).map((account) => ({
+    scope: accountScope(account.customerNo),
+    name: 'account',
+    goodFor: 6 * HOUR,
+    // A new bill or payment shows in the account's summary.
+    state: account,
+    save: () => saveAccount(account),
+  })),
+  { scope: 'public', name: 'maps', goodFor: 6 * HOUR, save: saveMaps },
+];
+
+/** One request at a time, the most wanted first. A batch that fails waits for the next round. */
+export async function saveForOffline(accounts: Account[] | undefined, signal: AbortSignal) {
+  let hasGrown = false;
+  for (const batch of batchesFor(accounts)) {
+    if (signal.aborted) break;
+    if (await saveIfDue(batch).catch(() => true)) hasGrown = true;
+  }
+  if (hasGrown) await trimSavedCopies();
+}
