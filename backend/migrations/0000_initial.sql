@@ -73,6 +73,38 @@ CREATE TABLE "stations" (
 	"withdrawn_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "complaints" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"kind" text NOT NULL,
+	"customer_no" text,
+	"station_id" text,
+	"by_user_id" uuid,
+	"category" text NOT NULL,
+	"text" text NOT NULL,
+	"about" text DEFAULT '' NOT NULL,
+	"photo_id" uuid,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "complaints_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "complaints_png_has_account" CHECK ((kind = 'png') = (customer_no is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "connection_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"name" text NOT NULL,
+	"mobile" text NOT NULL,
+	"address" text NOT NULL,
+	"pincode" text NOT NULL,
+	"segment" text NOT NULL,
+	"language" text NOT NULL,
+	"status" text NOT NULL,
+	"consented_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "connection_requests_reference_unique" UNIQUE("reference")
+);
+--> statement-breakpoint
 CREATE TABLE "articles" (
 	"kind" text NOT NULL,
 	"id" text NOT NULL,
@@ -315,6 +347,10 @@ CREATE TABLE "users" (
 ALTER TABLE "account_links" ADD CONSTRAINT "account_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "account_links" ADD CONSTRAINT "account_links_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meter_changes" ADD CONSTRAINT "meter_changes_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_customer_no_accounts_customer_no_fk" FOREIGN KEY ("customer_no") REFERENCES "public"."accounts"("customer_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +371,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "account_links_customer_no_index" ON "account_links" USING btree ("customer_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "account_links_one_owner" ON "account_links" USING btree ("customer_no") WHERE role = 'owner';--> statement-breakpoint
 CREATE INDEX "bills_customer_no_period_to_index" ON "bills" USING btree ("customer_no","period_to");--> statement-breakpoint
+CREATE INDEX "complaints_customer_no_index" ON "complaints" USING btree ("customer_no");--> statement-breakpoint
+CREATE INDEX "complaints_by_user_id_index" ON "complaints" USING btree ("by_user_id");--> statement-breakpoint
+CREATE INDEX "complaints_photo_id_index" ON "complaints" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "connection_requests_mobile_index" ON "connection_requests" USING btree ("mobile");--> statement-breakpoint
 CREATE INDEX "allocations_bill_id_index" ON "allocations" USING btree ("bill_id");--> statement-breakpoint
 CREATE INDEX "credits_customer_no_index" ON "credits" USING btree ("customer_no");--> statement-breakpoint
 CREATE INDEX "ledger_entries_customer_no_index" ON "ledger_entries" USING btree ("customer_no");--> statement-breakpoint

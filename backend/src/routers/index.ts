@@ -2,6 +2,8 @@ import { accountsRouter } from './accounts';
 import { authRouter } from './auth';
 import { billsRouter } from './bills';
 import { cngRouter } from './cng';
+import { complaintsRouter } from './complaints';
+import { connectionsRouter } from './connections';
 import { contentRouter } from './content';
 import { consumptionRouter } from './consumption';
 import { guestsRouter } from './guests';
@@ -26,6 +28,8 @@ export const ROUTERS: Router[] = [
   paymentsRouter,
   paymentReturnRouter,
   requestsRouter,
+  complaintsRouter,
+  connectionsRouter,
   updatesRouter,
   photosRouter,
   readingsRouter,

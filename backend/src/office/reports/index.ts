@@ -1,5 +1,7 @@
 import type { Report } from '../report';
 import { actionsReport } from './actions';
+import { complaintsReport } from './complaints';
+import { connectionsReport } from './connections';
 import { articleReports, emergencyReport } from './content';
 import { contactsReport } from './contacts';
 import { paymentsReport } from './payments';
@@ -11,6 +13,8 @@ export const REPORTS: Report[] = [
   // In the order that --help shows them.
   paymentsReport,
   requestsReport,
+  complaintsReport,
+  connectionsReport,
   readingsReport,
   contactsReport,
   actionsReport,
