@@ -8,8 +8,8 @@ export interface DrawnPage {
   text: string;
 }
 
-// Sharp on a dense screen, even zoomed in.
-const PIXELS_A_POINT = 2.5;
+// Enough for zooming in. Many more, and thin strokes vanish when the page is shown whole.
+const PIXELS_A_POINT = 1.25 * devicePixelRatio;
 
 async function drawPage(page: PDFPageProxy): Promise<DrawnPage> {
   const viewport = page.getViewport({ scale: PIXELS_A_POINT });

@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 
 import { RowsCard } from '@/components/ui/Card';
 import { LinkRow, Row } from '@/components/ui/Row';
-import { PAYMENT_LOOKS } from '@/constants/looks';
 import { useWords } from '@/hooks/use-words';
 
 export function BillPayments({ bill }: { bill: BillDetail }) {
@@ -17,7 +16,6 @@ export function BillPayments({ bill }: { bill: BillDetail }) {
       {bill.payments.map(({ id, paidOn, channel, amount }) => (
         <LinkRow
           key={id}
-          {...PAYMENT_LOOKS.success}
           label={dates.date(paidOn)}
           hint={t(`bills.channel.${channel}`)}
           value={formatMoney(amount)}

@@ -6,13 +6,14 @@ import { Facts } from '@/components/ui/Facts';
 import { Stack, Wrap } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { variantForFigures } from '@/constants/type';
 import { useWords } from '@/hooks/use-words';
 
 import { BillPill } from './BillPill';
 
 export function BillSummary({ bill }: { bill: Bill & { isVoid?: boolean } }) {
   const { t, dates } = useWords();
-  const when = { issued: dates.date(bill.issuedOn), due: dates.date(bill.dueDate) };
+  const total = formatMoney(bill.total);
   return (
     <Card>
       <Stack>
@@ -20,12 +21,17 @@ export function BillSummary({ bill }: { bill: Bill & { isVoid?: boolean } }) {
           <Text colour="secondary">{t('bills.billTotal')}</Text>
           {bill.isVoid ? <Pill tone="grey" label={t('bills.void')} /> : <BillPill bill={bill} />}
         </Wrap>
-        <Text variant="amount" colour={bill.isVoid ? 'secondary' : 'text'}>
-          {formatMoney(bill.total)}
+        <Text variant={variantForFigures(total)} colour={bill.isVoid ? 'secondary' : 'text'}>
+          {total}
         </Text>
-        <Text variant="small" colour="secondary">
-          {t('bills.issuedAndDue', when)}
-        </Text>
+        <Wrap spread style={{ rowGap: 0 }}>
+          <Text variant="small" colour="secondary">
+            {t('bills.issued', { date: dates.date(bill.issuedOn) })}
+          </Text>
+          <Text variant={bill.due > 0 ? 'smallStrong' : 'small'} colour="secondary">
+            {t('bills.dueBy', { date: dates.date(bill.dueDate) })}
+          </Text>
+        </Wrap>
         {bill.source === 'self' && (
           <Text variant="small" colour="secondary">
             {t('bills.fromOwnReading')}

@@ -54,11 +54,11 @@ function Entry({ icon, title, amount, detail, pill, href }: EntryProps) {
 export function BillRow({ bill }: { bill: BillAtAGlance & Pick<Bill, 'customerNo' | 'status'> }) {
   const { t, dates } = useWords();
   const { status, periodFrom, periodTo } = bill;
-  const detail = t(`history.billDetail.${status}`, {
-    used: t('common.scm', { amount: formatNumber(bill.scm) }),
-    date: dates.day(bill.dueDate),
-    amount: formatMoney(bill.due),
-  });
+  const detail = {
+    unpaid: t('bills.dueBy', { date: dates.date(bill.dueDate) }),
+    part: t('history.stillDue', { amount: formatMoney(bill.due) }),
+    paid: t('common.scm', { amount: formatNumber(bill.scm) }),
+  }[status];
   return (
     <Entry
       icon="document-text-outline"

@@ -141,7 +141,7 @@ export async function billPaper(
       meter(bill, history, words),
       charges(bill, language, words),
       bill.paid > 0 && payments(bill, words),
-      advice(words),
+      !bill.isVoid && advice(words),
     ],
   };
 }

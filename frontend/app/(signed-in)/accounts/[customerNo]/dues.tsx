@@ -13,12 +13,14 @@ import { ListScreen } from '@/components/shell/Screen';
 import { Card } from '@/components/ui/Card';
 import { Stack, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { variantForFigures } from '@/constants/type';
 import { useAccountWords } from '@/hooks/accounts/use-account-words';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
 import { useWords } from '@/hooks/use-words';
 
 function AmountDue({ account }: { account: Account }) {
   const { t } = useWords();
+  const total = formatMoney(account.outstanding);
   const fromBeforeSale = account.outstanding - sum(account.unpaidBills.map(({ due }) => due));
   return (
     <Card>
@@ -27,7 +29,7 @@ function AmountDue({ account }: { account: Account }) {
           <Text colour="secondary">{t('common.amountDue')}</Text>
           <DuePill account={account} />
         </Wrap>
-        <Text variant="amount">{formatMoney(account.outstanding)}</Text>
+        <Text variant={variantForFigures(total)}>{total}</Text>
         <Text variant="small" colour="secondary">
           {t('bills.oldestFirst')}
         </Text>
