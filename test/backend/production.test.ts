@@ -14,6 +14,7 @@ import { startKannel, startSmtp } from '../support/carriers';
 import { givenAccount, givenBill } from '../support/given';
 import { httpClient } from '../support/http';
 import { startHyperswitch } from '../support/hyperswitch';
+import { shapedLines } from '../support/pdf';
 
 const run = promisify(execFile);
 const root = join(import.meta.dirname, '../..');
@@ -79,6 +80,8 @@ test('the built server migrates, takes a payment, sends its receipt and stops cl
   await expect
     .poll(() => kannel.received, { timeout: 30_000 })
     .toMatchObject([{ to: `+91${registeredMobile}`, text: expect.stringContaining('₹658.00') }]);
+  const receipt = await visitor.get(`/payments/${started.body.id}/receipt?lang=gu`);
+  expect(shapedLines(receipt.body)).toContain('રસીદ');
 
   await visitor.post('/auth/otp/request', { mobileOrEmail: 'meera@example.com' });
   expect(smtp.received).toMatchObject([{ recipients: ['meera@example.com'] }]);
