@@ -28,12 +28,12 @@ export function useGuests(customerNo: string) {
   return { guests, placesTaken, isFull: placesTaken >= GUEST_RULES.places };
 }
 
-export const useInvitationDraft = (customerNo: string) =>
-  useDraft('invitation', customerNo, { target: '' });
+export const useInvitationDraft = (customerNo: string, target = '') =>
+  useDraft('invitation', customerNo, { target });
 
-export function useInviteGuest(customerNo: string) {
+export function useInviteGuest(customerNo: string, suggested?: string) {
   const { t } = useWords();
-  const draft = useInvitationDraft(customerNo);
+  const draft = useInvitationDraft(customerNo, suggested);
   const showList = () => {
     draft.discard();
     router.dismissTo(`/accounts/${customerNo}/guests`);

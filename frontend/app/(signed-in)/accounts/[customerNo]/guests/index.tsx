@@ -23,8 +23,12 @@ function Guests({ account }: { account: Account }) {
 
   const invite = () => router.navigate(`/accounts/${customerNo}/guests/invite`);
   const inviteAgain = (target: string) => {
-    draft.change({ target });
-    invite();
+    // An old draft's key could replay the very invitation that has ended.
+    draft.discard();
+    router.navigate({
+      pathname: '/accounts/[customerNo]/guests/invite',
+      params: { customerNo, target },
+    });
   };
   return (
     <Screen

@@ -1,5 +1,6 @@
 import type { Account } from '@neeljyot/domain/contracts/accounts';
 import { GUEST_RULES, inviteGuest } from '@neeljyot/domain/contracts/guests';
+import { useLocalSearchParams } from 'expo-router';
 
 import { AccountScreen } from '@/components/accounts/AccountScreen';
 import { GuestRights } from '@/components/guests/GuestRights';
@@ -16,7 +17,8 @@ function InviteForm({ account }: { account: Account }) {
   const { t } = useWords();
   const { placeOf } = useAccountWords();
   const { customerNo } = account;
-  const { draft, invite } = useInviteGuest(customerNo);
+  const { target: suggested } = useLocalSearchParams<{ target?: string }>();
+  const { draft, invite } = useInviteGuest(customerNo, suggested);
   const { control, submit, refuseAt } = useCheckedForm(inviteGuest.body, {
     customerNo,
     ...draft.values,
