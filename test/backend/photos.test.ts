@@ -65,8 +65,11 @@ test.each([
   expect(body.message).toContain('JPEG, PNG or WebP');
 });
 
-test('a small file of too many pixels is refused', async () => {
-  const vast = await picture(9000, 8000).jpeg({ optimiseCoding: false }).toBuffer();
+test.each([
+  ['JPEG', picture(9000, 8000).jpeg({ optimiseCoding: false })],
+  ['PNG', picture(5000, 4000).png()],
+])('a small %s of too many pixels is refused', async (_, image) => {
+  const vast = await image.toBuffer();
   const { status, body } = await (await givenUser(backend)).post('/photos', vast);
   expect([status, body.code]).toEqual([413, 'too_many_pixels']);
 });

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-deprecated -- a shape’s own x and y inherit the note on the transform props of those names */
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 

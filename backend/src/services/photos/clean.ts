@@ -3,8 +3,9 @@ import sharp from 'sharp';
 import { Refusal } from '../refusal';
 
 export const LARGEST_PHOTO_BYTES = 10 * 1024 * 1024;
-const MOST_MEGAPIXELS = 64;
 const LONGEST_STORED_SIDE = 2000;
+// A camera's plain JPEG is shrunk as it is read. Other kinds may be held whole in memory.
+const MOST_MEGAPIXELS = { plainJpeg: 64, other: 16 };
 
 // libvips can read SVG, TIFF and more. Strangers' bytes reach only these three of its decoders.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -21,19 +22,20 @@ const notAPhoto = () =>
     hi: 'हम यह फ़ोटो पढ़ नहीं सके। कृपया JPEG, PNG या WebP फ़ोटो भेजें।',
   });
 
-const tooManyPixels = () =>
+const tooManyPixels = (most: number) =>
   new Refusal(413, 'too_many_pixels', {
-    en: `That photo is over ${MOST_MEGAPIXELS} megapixels. Please send a smaller one.`,
-    gu: `આ ફોટો ${MOST_MEGAPIXELS} મેગાપિક્સેલથી મોટો છે. કૃપા કરીને નાનો ફોટો મોકલો.`,
-    hi: `यह फ़ोटो ${MOST_MEGAPIXELS} मेगापिक्सेल से बड़ी है। कृपया छोटी फ़ोटो भेजें।`,
+    en: `That photo is over ${most} megapixels. Please send a smaller one.`,
+    gu: `આ ફોટો ${most} મેગાપિક્સેલથી મોટો છે. કૃપા કરીને નાનો ફોટો મોકલો.`,
+    hi: `यह फ़ोटो ${most} मेगापिक्सेल से बड़ी है। कृपया छोटी फ़ोटो भेजें।`,
   });
 
 /** Draws the picture afresh as an upright JPEG, so that nothing else in the file survives. */
 export async function cleanPhoto(bytes: Uint8Array): Promise<Buffer> {
   try {
     const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-    const { width, height } = await image.metadata();
-    if (width * height > MOST_MEGAPIXELS * 2 ** 20) throw tooManyPixels();
+    const { width, height, format, isProgressive } = await image.metadata();
+    const most = MOST_MEGAPIXELS[format === 'jpeg' && !isProgressive ? 'plainJpeg' : 'other'];
+    if (width * height > most * 2 ** 20) throw tooManyPixels(most);
     return await image
       .resize(LONGEST_STORED_SIDE, LONGEST_STORED_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
