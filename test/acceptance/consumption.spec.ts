@@ -16,7 +16,7 @@ const tapBar = (phone: Phone, name: RegExp) => phone.role('img', name).click({ f
 /** Each drawn bar's height, as a percentage of the last one's. */
 const drawnHeights = (phone: Phone) =>
   chart(phone)
-    .locator('path:not([fill=none])')
+    .locator('svg > g:first-child > path')
     .evaluateAll((paths) => {
       const heights = paths.map((path) => path.getBBox().height);
       return heights.map((height) => Math.round((100 * height) / heights.at(-1)));
@@ -108,6 +108,7 @@ test("a factory's twelve months fit a small phone", async ({ phone, backend, pag
   await phone.restart(at);
   await expect(bars(phone)).toHaveCount(12);
   await phone.tab('₹, rupees').click();
+  await phone.restart(at);
   await expect(chart(phone)).toContainText('₹0₹50 L₹1 Cr₹1.5 Cr');
   for (const bar of await bars(phone).all()) {
     await expect(bar).toBeInViewport({ ratio: 0.99 });

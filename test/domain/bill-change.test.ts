@@ -67,6 +67,7 @@ test.each([
   ['less gas at a higher price', { scm: 30 }, { scm: 20, price: 52 }, [-52_500, 4200, 0]],
   ['an empty house lived in again', { scm: 0 }, { scm: 10, price: 52 }, [54_600, 0, 0]],
   ['a late fee', { scm: 26 }, { scm: 30, untaxed: 10_000 }, [21_000, 0, 10_000]],
+  ['a fee and a rise', { scm: 30 }, { scm: 5, price: 51.5, untaxed: 1e4 }, [-131_250, 788, 1e4]],
   ['a late fee gone', { scm: 26, untaxed: 10_000 }, { scm: 30 }, [21_000, 0, -10_000]],
   ['a higher fixed charge', { scm: 30 }, { scm: 30, fixed: 6000 }, [0, 0, 2100]],
   ['a round-off', { scm: 26, untaxed: -40 }, { scm: 30 }, [21_040, 0, 0]],

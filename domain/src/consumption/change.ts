@@ -4,14 +4,17 @@ import { sum } from '../numbers';
 import { daysCovered, scmParts, totalUsage } from './periods';
 
 /** Each of two bills may have been rounded off by up to a rupee. */
-const ROUNDING: Paise = 200;
+const ROUND_OFF: Paise = 200;
+const TAX_ROUNDING: Paise = 3;
 
 function sideOf(bills: readonly ChartedBill[]) {
-  const added = (kind: 'gas' | 'charges' | 'tax') => sum(bills.map((bill) => bill[kind]));
+  const added = (kind: 'amount' | 'gas' | 'charges' | 'tax') =>
+    sum(bills.map((bill) => bill[kind]));
   return {
     ...totalUsage(bills),
     days: daysCovered(bills).days,
     gas: added('gas'),
+    otherLines: added('amount') - added('gas') - added('tax'),
     // The least that it can be: the tax was rounded, and a line such as a late fee may bear none.
     taxRate: added('charges') > 0 ? (added('tax') - bills.length / 2) / added('charges') : 0,
   };
@@ -54,10 +57,13 @@ export function explainChange(
   const other = difference - use - price;
   const change = { before, after, difference, use, price, other };
 
-  // Mere rounding is no reason of its own, so it joins a real one.
-  if (Math.abs(other) >= ROUNDING) return change;
-  if (Math.abs(price) >= ROUNDING) return { ...change, price: price + other, other: 0 };
-  if (Math.abs(use) >= ROUNDING) return { ...change, use: use + other, other: 0 };
+  // Rounding is no reason of its own, and must not turn a ₹100 late fee into ₹100.01.
+  const beyondLines = other - (after.otherLines - before.otherLines);
+  const ofTax = Math.abs(beyondLines) <= TAX_ROUNDING ? beyondLines : 0;
+  const stray = Math.abs(other) < ROUND_OFF ? other : ofTax;
+  if (Math.abs(price) >= ROUND_OFF)
+    return { ...change, price: price + stray, other: other - stray };
+  if (Math.abs(use) >= ROUND_OFF) return { ...change, use: use + stray, other: other - stray };
   return change;
 }
 

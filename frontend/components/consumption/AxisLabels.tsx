@@ -1,4 +1,5 @@
 import type { Slot } from '@neeljyot/domain/consumption/ranges';
+import type { IsoDate } from '@neeljyot/domain/dates';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -30,6 +31,28 @@ export function TickLabels({ labels, height }: { labels: string[]; height: numbe
 }
 
 interface MonthProps {
+  day: IsoDate;
+  room: number;
+  isChosen: boolean;
+}
+
+function Month({ day, room, isChosen }: MonthProps) {
+  const { dates } = useWords();
+  return (
+    <View style={{ width: room }}>
+      <Text
+        centred
+        variant={isChosen ? 'smallStrong' : 'small'}
+        colour={isChosen ? 'text' : 'secondary'}
+        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+      >
+        {dates.month(day)}
+      </Text>
+    </View>
+  );
+}
+
+interface MonthLabelsProps {
   slots: Slot[];
   chosen: number;
   column: number;
@@ -37,24 +60,15 @@ interface MonthProps {
 }
 
 /** The month in which each period ends; every second or third one, where they would collide. */
-export function MonthLabels({ slots, chosen, column, lineHeight }: MonthProps) {
-  const { dates } = useWords();
+export function MonthLabels({ slots, chosen, column, lineHeight }: MonthLabelsProps) {
   const stride = Math.max(1, Math.ceil((lineHeight * MONTH_SHAPE) / column));
   const lastNamed = slots.length - 1 - Math.floor((stride - 1) / 2);
+  const room = stride * column + lineHeight / 2;
 
   return slots.map(({ periodTo }, index) => (
-    <View key={periodTo} style={[styles.month, { width: column }]}>
+    <View key={periodTo} style={styles.month}>
       {(lastNamed - index) % stride === 0 && (
-        <View style={{ width: stride * column + lineHeight / 2 }}>
-          <Text
-            centred
-            variant={index === chosen ? 'smallStrong' : 'small'}
-            colour={index === chosen ? 'text' : 'secondary'}
-            maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-          >
-            {dates.month(periodTo)}
-          </Text>
-        </View>
+        <Month day={periodTo} room={room} isChosen={index === chosen} />
       )}
     </View>
   ));
@@ -63,5 +77,5 @@ export function MonthLabels({ slots, chosen, column, lineHeight }: MonthProps) {
 const styles = StyleSheet.create({
   ticks: { flexDirection: 'column-reverse', pointerEvents: 'none' },
   tick: { alignItems: 'flex-end', justifyContent: 'center' },
-  month: { alignItems: 'center' },
+  month: { flex: 1, alignItems: 'center' },
 });

@@ -1,6 +1,7 @@
-import { averageOf, compare, valueIn } from '@neeljyot/domain/consumption/figures';
+import { averageOf, compare, valueIn, type ChartUnit } from '@neeljyot/domain/consumption/figures';
 import { billedIn, type Slot } from '@neeljyot/domain/consumption/ranges';
 import type { BilledPeriod } from '@neeljyot/domain/contracts/consumption';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -16,20 +17,25 @@ import { BarPicker, PeriodStepper, type Choosing } from './PeriodControls';
 import { Plot } from './Plot';
 import { useChartUnit } from './UnitToggle';
 
+function useHeadlines(slots: Slot[], unit: ChartUnit) {
+  const { figure } = useChartWords();
+  return slots.map(({ billed }) => (billed ? figure(unit, valueIn(unit, billed)) : '–'));
+}
+
 interface Props extends Omit<Choosing, 'count'> {
   slots: Slot[];
   previous: BilledPeriod | undefined;
 }
 
 export function ChartCard({ slots, slot, chosen, previous, onChoose }: Props) {
-  const { t, figure, roughFigure, changeOnLastBill, absenceOf } = useChartWords();
+  const { t, roughFigure, changeOnLastBill, absenceOf } = useChartWords();
   const unit = useChartUnit();
+  // The toggle and the headline answer at once, and the bars rise just after.
+  const plotUnit = useDeferredValue(unit);
   const { billed } = slot;
   const choosing = { slot, chosen, count: slots.length, onChoose };
-  const average = averageOf(unit, billedIn(slots));
-  const headlines = slots.map((each) =>
-    each.billed ? figure(unit, valueIn(unit, each.billed)) : '–',
-  );
+  const average = averageOf(plotUnit, billedIn(slots));
+  const headlines = useHeadlines(slots, unit);
   const change = billed && previous && compare(unit, previous, billed);
 
   return (
@@ -48,10 +54,10 @@ export function ChartCard({ slots, slot, chosen, previous, onChoose }: Props) {
           )}
         </Stack>
       </Stack>
-      <Plot size="full" slots={slots} unit={unit} chosen={chosen} average={average}>
+      <Plot size="full" slots={slots} unit={plotUnit} chosen={chosen} average={average}>
         <BarPicker {...choosing} />
       </Plot>
-      <Legend slots={slots} average={average === null ? null : roughFigure(unit, average)} />
+      <Legend slots={slots} average={average === null ? null : roughFigure(plotUnit, average)} />
     </Card>
   );
 }

@@ -5,7 +5,14 @@ import { VictoryBar } from 'victory-native/lib/components/victory-bar';
 
 import { colours } from '@/constants/colours';
 
-import { AVERAGE_LINE, BAR_OUTLINE, BAR_PAINTS, MISSING_MARK, type BarKind } from './looks';
+import {
+  AVERAGE_LINE,
+  BAR_OUTLINE,
+  BAR_PAINTS,
+  CHOSEN_BAR_PAINTS,
+  MISSING_MARK,
+  type BarKind,
+} from './looks';
 
 /** Room over the tallest bar for its figure, and under the lowest line for its thickness. */
 export const PADDING = { top: 24, bottom: 1, left: 0, right: 0 };
@@ -14,7 +21,7 @@ const WIDEST_BAR = 32;
 /** A period that was billed for nothing still shows that it was billed. */
 const SHORTEST_BAR = 3;
 
-export interface Canvas {
+interface Canvas {
   width: number;
   height: number;
   least: number;
@@ -66,45 +73,62 @@ export function Grid({ lines, height }: { lines: number; height: number }) {
   );
 }
 
-const paintOf = ({ datum }: { datum?: Bar }) => BAR_PAINTS[datum?.kind ?? 'missing'];
-
-const BAR_STYLE = {
-  data: {
-    ...BAR_OUTLINE,
-    fill: (bar: { datum?: Bar }) => paintOf(bar).fill,
-    stroke: (bar: { datum?: Bar }) => paintOf(bar).stroke,
-  },
-};
-
-interface BarsProps {
+interface Drawn {
   canvas: Canvas;
   bars: Bar[];
-  average: number | null;
 }
 
-export function Bars({ canvas, bars, average }: BarsProps) {
+/** Every bar, or only the chosen one. That is drawn over the rest, so a tap redraws one bar. */
+function BarLayer({ canvas, bars, only }: Drawn & { only?: number }) {
+  const paints = only === undefined ? BAR_PAINTS : CHOSEN_BAR_PAINTS;
   const column = canvas.width / bars.length;
   const barWidth = Math.min(WIDEST_BAR, column * 0.64);
-  const ground = depthOf(0, canvas);
-  const shortest = SHORTEST_BAR / (ground - depthOf(1, canvas));
+  const unitLength = depthOf(0, canvas) - depthOf(1, canvas);
   const data = bars.map(({ value, kind }, index) => {
-    const y = Math.abs(value) < shortest ? shortest : value;
-    const rounding = Math.min(barWidth / 5, Math.abs(ground - depthOf(y, canvas)) / 2);
-    return { x: (index + 0.5) * column, y, kind, rounding };
+    const length = Math.max(SHORTEST_BAR, Math.abs(value) * unitLength);
+    return {
+      x: (index + 0.5) * column,
+      y: (value < 0 ? -length : length) / unitLength,
+      rounding: Math.min(barWidth / 5, length / 2),
+      ...paints[kind],
+    };
   });
+  type Point = { datum?: (typeof data)[number] };
 
   return (
+    <VictoryBar
+      {...framing(canvas)}
+      data={only === undefined ? data : data.slice(only, only + 1)}
+      barWidth={barWidth}
+      cornerRadius={{ top: ({ datum }: Point) => datum?.rounding ?? 0 }}
+      style={{
+        data: {
+          ...BAR_OUTLINE,
+          fill: ({ datum }: Point) => datum?.fill ?? 'none',
+          stroke: ({ datum }: Point) => datum?.stroke ?? 'none',
+        },
+      }}
+    />
+  );
+}
+
+export function Bars({
+  canvas,
+  bars,
+  chosen,
+  average,
+}: Drawn & { chosen: number; average: number | null }) {
+  const column = canvas.width / bars.length;
+  const markDepth = depthOf(0, canvas) - 2 * MISSING_MARK.r;
+  return (
     <Svg width={canvas.width} height={canvas.height}>
-      <VictoryBar
-        {...framing(canvas)}
-        data={data}
-        barWidth={barWidth}
-        cornerRadius={{ top: ({ index }) => data[Number(index)]?.rounding ?? 0 }}
-        style={BAR_STYLE}
-      />
-      {data.map(
-        ({ x, kind }) =>
-          kind === 'missing' && <Circle key={x} cx={x} cy={ground - 8} {...MISSING_MARK} />,
+      <BarLayer canvas={canvas} bars={bars} />
+      <BarLayer canvas={canvas} bars={bars} only={chosen} />
+      {bars.map(
+        ({ kind }, index) =>
+          kind === 'missing' && (
+            <Circle key={index} cx={(index + 0.5) * column} cy={markDepth} {...MISSING_MARK} />
+          ),
       )}
       {average !== null && (
         <Line

@@ -1,7 +1,7 @@
 import type { Slot } from '@neeljyot/domain/consumption/ranges';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { Inline, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -37,7 +37,7 @@ export function Legend({ slots, average }: { slots: Slot[]; average: string | nu
       )}
       {slots.some(({ billed }) => billed?.isPartial) && (
         <Entry label={t('consumption.partial')}>
-          <Rect x={2} y={2} width={12} height={12} {...BAR_OUTLINE} {...BAR_PAINTS.partial} />
+          <Path d="M2 2h12v12H2z" {...BAR_OUTLINE} {...BAR_PAINTS.partial} />
         </Entry>
       )}
       {slots.some(({ billed }) => !billed) && (

@@ -22,10 +22,29 @@ const DIGIT_SHAPE = 0.4;
 
 const plotted = (unit: ChartUnit, value: number) => (unit === 'scm' ? value : toRupees(value));
 
-function barOf({ billed }: Slot, unit: ChartUnit, isChosen: boolean): Bar {
+function barOf({ billed }: Slot, unit: ChartUnit): Bar {
   if (!billed) return { value: 0, kind: 'missing' };
-  const kind = billed.isPartial ? 'partial' : 'whole';
-  return { value: plotted(unit, valueIn(unit, billed)), kind: isChosen ? `${kind}Chosen` : kind };
+  return {
+    value: plotted(unit, valueIn(unit, billed)),
+    kind: billed.isPartial ? 'partial' : 'whole',
+  };
+}
+
+/** All that stays as it is when another bar is chosen. */
+function useScale({ size, slots, unit, average = null }: Omit<Props, 'chosen'>, width: number) {
+  const { shortFigure } = useChartWords();
+  const bars = slots.map((slot) => barOf(slot, unit));
+  const line = average === null ? null : plotted(unit, average);
+  const values = [...bars.map(({ value }) => value), line ?? 0];
+  const ticks = roundTicks(values);
+  const extent = size === 'full' ? ticks : values;
+  const [least, most] = [Math.min(0, ...extent), Math.max(1, ...extent)];
+  return {
+    bars,
+    line,
+    canvas: { width, height: HEIGHTS[size], least, most },
+    tickLabels: ticks.map((tick) => shortFigure(unit, tick)),
+  };
 }
 
 function SpokenBars({ slots }: { slots: Slot[] }) {
@@ -49,7 +68,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Plot({ size, slots, unit, chosen, average = null, children }: Props) {
+export function Plot({ size, slots, unit, chosen, average, children }: Props) {
   const { shortFigure } = useChartWords();
   // The row of months gives both the width to draw in and the size of the reader's text.
   const [{ width, height: lineHeight }, setMonthRow] = useState({ width: 0, height: 0 });
@@ -59,15 +78,10 @@ export function Plot({ size, slots, unit, chosen, average = null, children }: Pr
   const isFull = size === 'full';
   const height = HEIGHTS[size];
   const column = width / slots.length;
-  const bars = slots.map((slot, index) => barOf(slot, unit, index === chosen));
-  const line = average === null ? null : plotted(unit, average);
-  const values = [...bars.map(({ value }) => value), line ?? 0];
-  const ticks = roundTicks(values);
-  const extent = isFull ? ticks : values;
-  const canvas = { width, height, least: Math.min(0, ...extent), most: Math.max(1, ...extent) };
+  const { bars, line, canvas, tickLabels } = useScale({ size, slots, unit, average }, width);
   const transformOrigin = [0, depthOf(0, canvas), 0];
 
-  const chosenValue = values[chosen] ?? 0;
+  const chosenValue = bars[chosen]?.value ?? 0;
   const figure = shortFigure(unit, chosenValue);
   const figureBox = {
     left: chosen * column - space.lg,
@@ -78,21 +92,19 @@ export function Plot({ size, slots, unit, chosen, average = null, children }: Pr
 
   return (
     <Inline gap="sm" style={styles.plot}>
-      {isFull && (
-        <TickLabels height={height} labels={ticks.map((tick) => shortFigure(unit, tick))} />
-      )}
+      {isFull && <TickLabels height={height} labels={tickLabels} />}
       <Stack fills>
         <View aria-hidden style={{ height }}>
           {isFull && <View style={[styles.band, { left: chosen * column, width: column }]} />}
           {isFull && (
             <View>
-              <Grid lines={ticks.length} height={height} />
+              <Grid lines={tickLabels.length} height={height} />
             </View>
           )}
           <Animated.View
             style={[StyleSheet.absoluteFill, { transformOrigin, transform: [{ scaleY }] }]}
           >
-            {width > 0 && <Bars canvas={canvas} bars={bars} average={line} />}
+            {width > 0 && <Bars canvas={canvas} bars={bars} chosen={chosen} average={line} />}
           </Animated.View>
           {width > 0 && figureFits && slots[chosen]?.billed && (
             <Animated.View style={[styles.figureBox, figureBox, { opacity: rise }]}>

@@ -1,10 +1,12 @@
+import type { ChartUnit } from '@neeljyot/domain/consumption/figures';
+
 import { Segmented } from '@/components/ui/Choices';
 import { useWords } from '@/hooks/use-words';
 import { usePreferences } from '@/stores/preferences';
 
 export const useChartUnit = () => usePreferences(({ chartUnit }) => chartUnit);
 
-const { setState: remember } = usePreferences;
+const remember = (chartUnit: ChartUnit) => void usePreferences.setState({ chartUnit });
 
 export function UnitToggle() {
   const { t } = useWords();
@@ -16,7 +18,7 @@ export function UnitToggle() {
         { value: 'rupees', label: '₹', spokenLabel: t('consumption.unit.rupees') },
       ]}
       value={useChartUnit()}
-      onChange={(chartUnit) => void remember({ chartUnit })}
+      onChange={remember}
     />
   );
 }

@@ -12,12 +12,16 @@ export const DIRECTION_LOOKS: Record<Direction, Look> = {
 /** Shared by the plot and its legend. Outlines, not colours alone, tell the kinds apart. */
 export const BAR_PAINTS = {
   whole: { fill: colours.brandSoft, stroke: 'none' },
-  wholeChosen: { fill: colours.brandDeep, stroke: 'none' },
   partial: { fill: colours.brandTint, stroke: colours.brand },
-  partialChosen: { fill: colours.brandTint, stroke: colours.brandDeep },
   missing: { fill: 'none', stroke: 'none' },
 };
 export type BarKind = keyof typeof BAR_PAINTS;
+
+export const CHOSEN_BAR_PAINTS = {
+  ...BAR_PAINTS,
+  whole: { ...BAR_PAINTS.whole, fill: colours.brandDeep },
+  partial: { ...BAR_PAINTS.partial, stroke: colours.brandDeep },
+};
 
 export const BAR_OUTLINE = { strokeWidth: 2, strokeDasharray: '4 2' };
 export const MISSING_MARK = { r: 4, fill: 'none', stroke: colours.inputBorder, strokeWidth: 1.5 };
