@@ -12,6 +12,8 @@ import { articlesQuery } from '@/hooks/information/use-articles';
 import { ratesQuery } from '@/hooks/information/use-rates';
 import { paymentQuery } from '@/hooks/payments/payment-query';
 import { meterQuery } from '@/hooks/readings/use-meter';
+import { feesQuery, requestsQuery } from '@/hooks/requests/use-requests';
+import { updatesQuery } from '@/hooks/updates/use-updates';
 import { accountScope } from '@/lib/query/api-query';
 import { saveAhead, saveIfDue, type Batch } from '@/lib/query/save-ahead';
 import { trimSavedCopies } from '@/lib/query/saved-copies';
@@ -44,9 +46,15 @@ async function saveAccount({ customerNo, role, latestBill, unpaidBills }: Accoun
     );
 
   if (role !== 'owner') return;
+  await saveAhead(requestsQuery(customerNo));
+  await saveAhead(feesQuery(customerNo));
   await saveAhead(meterQuery(customerNo));
   await saveAhead(guestsQuery(customerNo));
   await saveAhead(contactsQuery(customerNo));
+}
+
+async function saveUser() {
+  await saveAhead(updatesQuery);
 }
 
 /** They are large, so a link too slow for them is not made to try again at once. */
@@ -55,16 +63,21 @@ const saveMaps = () =>
     .then(() => saveAhead(roadsQuery))
     .catch(() => undefined);
 
-const batchesFor = (accounts: Account[] | undefined): Batch[] => [
-  { scope: 'public', name: 'information', goodFor: HOUR, save: saveInformation },
-  ...(accounts ?? []).slice(0, MOST_ACCOUNTS).map((account) => ({
+// A new bill or payment shows in the account's summary, so that is the state to watch.
+const privateBatches = (accounts: Account[]): Batch[] => [
+  ...accounts.slice(0, MOST_ACCOUNTS).map((account) => ({
     scope: accountScope(account.customerNo),
     name: 'account',
     goodFor: 6 * HOUR,
-    // A new bill or payment shows in the account's summary.
     state: account,
     save: () => saveAccount(account),
   })),
+  { scope: 'user', name: 'user', goodFor: HOUR, state: accounts, save: saveUser },
+];
+
+const batchesFor = (accounts: Account[] | undefined): Batch[] => [
+  { scope: 'public', name: 'information', goodFor: HOUR, save: saveInformation },
+  ...(accounts ? privateBatches(accounts) : []),
   { scope: 'public', name: 'maps', goodFor: 6 * HOUR, save: saveMaps },
 ];
 
