@@ -16,6 +16,8 @@ export default function RootLayout() {
         <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(signed-in)" />
+          {/* Its result replaces it. Inside the group, that would replace every screen behind it. */}
+          <Stack.Screen name="accounts/[customerNo]/pay" />
         </Stack.Protected>
       </Stack>
       <BackgroundWork />
