@@ -1,5 +1,6 @@
 import type { ServiceRequest } from '@neeljyot/domain/contracts/requests';
-import { hasEnded, REQUEST_COURSE } from '@neeljyot/domain/tracking';
+import { isOpen } from '@neeljyot/domain/requests';
+import { REQUEST_COURSE } from '@neeljyot/domain/tracking';
 import { router } from 'expo-router';
 
 import { StepsBar } from '@/components/tracking/StepsBar';
@@ -18,6 +19,7 @@ export function RequestCard({ request }: { request: ServiceRequest }) {
   const { t, dates } = useWords();
   const { day, pill } = useRequestWords(request);
   const { type, status, reference } = request;
+  const date = isOpen(request) ? dates.day(day.date) : dates.date(day.date);
   return (
     <Touchable onPress={() => router.navigate(requestHref(request))}>
       <Card>
@@ -26,12 +28,12 @@ export function RequestCard({ request }: { request: ServiceRequest }) {
           <Stack fills>
             <Text variant="strong">{t(`common.requestType.${type}`)}</Text>
             <Text variant="small" colour="secondary">
-              {t('requests.day.line', { label: day.label, date: dates.date(day.date) })}
+              {t('requests.day.line', { label: day.label, date })}
             </Text>
           </Stack>
           <Icon name="chevron-forward" size={20} colour="secondary" />
         </Inline>
-        {!hasEnded(REQUEST_COURSE, status) && <StepsBar course={REQUEST_COURSE} status={status} />}
+        {isOpen(request) && <StepsBar course={REQUEST_COURSE} status={status} />}
         <Wrap spread>
           <Pill {...pill} />
           <Text variant="small" colour="secondary">
