@@ -1,5 +1,5 @@
 import { givenGasBill, givenUse } from '../support/gas-bills';
-import { givenAccount, givenGuest, givenOwner } from '../support/given';
+import { givenAccount, givenGuest, givenHousehold, givenOwner } from '../support/given';
 import { expect, test } from './fixtures';
 import type { Phone } from './phone';
 
@@ -92,8 +92,8 @@ test('a guest reads the chart, also offline after a restart', async ({ phone, ba
   await phone.restart(`${at}/consumption`);
   await expect(page.getByRole('alert').getByText('You are offline')).toBeVisible();
   await expect(bars(phone)).toHaveCount(6);
-  await phone.tab('₹, rupees').click();
   await tapBar(phone, /^Mar – Apr/);
+  await phone.tab('₹, rupees').click();
   await expect(chart(phone)).toContainText('₹1,302.00');
 });
 
@@ -119,3 +119,29 @@ test("a factory's twelve months fit a small phone", async ({ phone, backend, pag
     );
   }
 });
+
+for (const reducedMotion of ['no-preference', 'reduce'] as const)
+  test(`the toggle's motion follows the setting "${reducedMotion}"`, async ({
+    phone,
+    backend,
+    page,
+  }) => {
+    const { account, owner } = await givenHousehold(backend);
+    await page.emulateMedia({ reducedMotion });
+    await phone.launch({ as: owner, at: `/accounts/${account.customerNo}/consumption` });
+    await expect(phone.text('No earlier bill to compare')).toBeVisible();
+    await chart(phone)
+      .locator('[style*=scaleY]')
+      .evaluate((layer) => {
+        globalThis.hasMoved = false;
+        const look = () => (globalThis.hasMoved ||= layer.style.transform !== 'scaleY(1)');
+        new MutationObserver(look).observe(layer, { attributes: true });
+      });
+
+    // With the clock held, a slow machine cannot skip the whole animation.
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+    await phone.tab('₹, rupees').click();
+    await expect(chart(phone)).toContainText('₹2,000');
+    await page.clock.runFor(100);
+    await expect.poll(() => page.evaluate('hasMoved')).toBe(reducedMotion === 'no-preference');
+  });
