@@ -53,7 +53,11 @@ export default function DeletionScreen() {
         caption={t('settings.deletion.now.title')}
         icon="remove-circle-outline"
         tone="red"
-        points={[t('settings.deletion.now.signIn'), t('settings.deletion.now.links')]}
+        points={[
+          t('settings.deletion.now.signIn'),
+          t('settings.deletion.now.links'),
+          t('settings.deletion.now.applications'),
+        ]}
       />
       <Points
         caption={t('settings.deletion.later.title', days)}

@@ -1,4 +1,5 @@
 import type { Backend } from './backend';
+import { applyFor, complain } from './complaints';
 import { givenCounterPayment, givenHousehold, givenRates, newMobile } from './given';
 import { givenInvitedGuest, invite } from './guests';
 import { pay } from './paying';
@@ -34,8 +35,11 @@ export async function givenLivedInAccount(backend: Backend) {
 
   const wish = { customerNo, type: 'geyser_point', preferredDate: '2027-01-12' };
   const request = await made(owner.post('/service-requests', wish));
+  const text = `Please call ${owner.contact} or write to ${email}.`;
+  const complaint = await made(complain(owner, { customerNo, text }));
+  await made(applyFor(backend.visitor, { mobile: owner.contact }));
 
-  const records = [bill, invitation, payment, counterPayment, request];
+  const records = [bill, invitation, payment, counterPayment, request, complaint];
   const recordIds = [...records.map(({ id }) => id), guest.inviteId, reading.billId, photoId];
   return { account, bill, owner, email, guest, request, recordIds };
 }

@@ -8,10 +8,12 @@ import { guestInvites } from '../../db/schema/people';
 import { oneTimeCodes, sessions, users } from '../../db/schema/users';
 import { withAccountsLocked } from '../accounts/lock';
 import { withUserLocked } from '../auth/lock';
+import { eraseApplications } from '../connections/applications';
 import { forgetEndedInvites } from '../guests/moves';
 import { deliveryJob } from '../messages';
 import { dropAbandoned } from '../queue';
 import { leaveAccount, linksOf } from './members';
+import { redactContacts } from './redaction';
 
 // One that a number's earlier holder accepted is theirs, and the owner's only way to remove them.
 const unansweredTo = (contacts: string[]) =>
@@ -28,6 +30,8 @@ export function deleteUser(ctx: Context, userId: string): Promise<void> {
       await tx.db
         .delete(guestInvites)
         .where(or(eq(guestInvites.guestId, userId), unansweredTo(contacts)));
+      if (mobile) await eraseApplications(tx, mobile);
+      await redactContacts(tx, { userId, customerNos }, contacts);
       await tx.db.delete(sessions).where(eq(sessions.userId, userId));
       await tx.db
         .update(users)
