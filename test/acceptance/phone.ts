@@ -55,6 +55,12 @@ export class Phone {
     await this.page.clock.fastForward(milliseconds);
   }
 
+  /** The next write to `path` reaches the server, and its answer never comes back. */
+  loseNextAnswer(path: string) {
+    const deliverThenTimeOut = (route) => route.fetch().then(() => route.abort('timedout'));
+    return this.page.route(this.backend.url + path, deliverThenTimeOut, { times: 1 });
+  }
+
   role(role: Parameters<Page['getByRole']>[0], name: Name) {
     return this.page.getByRole(role, { name, exact: true });
   }
