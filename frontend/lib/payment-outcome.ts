@@ -41,4 +41,7 @@ export function outcomeOf(
   }
 }
 
+/** Something went wrong, or nobody yet knows where the money is. */
+export const mayNeedHelp = (outcome: Outcome) => ['red', 'orange'].includes(OUTCOMES[outcome].tone);
+
 export const isSettled = ({ status }: Payment) => status === 'success' || status === 'failed';

@@ -5,6 +5,7 @@ import { accountScope } from '@/lib/query/api-query';
 import { queryClient } from '@/lib/query/client';
 import { savedCopies } from '@/lib/query/saved-copies';
 import { storage } from '@/lib/storage';
+import { useApplications } from '@/stores/applications';
 import { keepDrafts } from '@/stores/drafts';
 import { useOpenPayments } from '@/stores/open-payments';
 
@@ -22,6 +23,7 @@ async function wipeScopes(files: FileStore, isDoomed: (scope: string) => boolean
 
 export async function forgetUser(files: FileStore): Promise<void> {
   useOpenPayments.setState({ ids: [] });
+  useApplications.setState({ known: [] });
   await wipeScopes(files, (scope) => scope !== 'public');
 }
 

@@ -8,6 +8,7 @@ import { watchConnectivity } from '@/lib/connectivity';
 import { startTranslations } from '@/lib/i18n';
 import type { Services } from '@/lib/ports';
 import { forgetAbsentUser, forgetUser } from '@/lib/private-data';
+import { useApplications } from '@/stores/applications';
 import { useDrafts } from '@/stores/drafts';
 import { useOpenPayments } from '@/stores/open-payments';
 import { usePreferences } from '@/stores/preferences';
@@ -37,7 +38,9 @@ export async function startUp(apiUrl: string, services: Services): Promise<void>
   // The system's fonts are better than no app.
   const fonts = loadFonts({ ...FONT_FILES, ...Ionicons.font }).catch(() => undefined);
   await Promise.all(
-    [usePreferences, useDrafts, useOpenPayments].map(async ({ persist }) => persist.rehydrate()),
+    [usePreferences, useDrafts, useOpenPayments, useApplications].map(async ({ persist }) =>
+      persist.rehydrate(),
+    ),
   );
   await Promise.all([restoreSession(services), startTranslations(), fonts]);
 }

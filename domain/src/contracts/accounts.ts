@@ -6,6 +6,7 @@ import { contract } from './route';
 
 const billAtAGlance = z.object({
   id,
+  billNo: z.string(),
   periodFrom: isoDate,
   periodTo: isoDate,
   dueDate: isoDate,

@@ -10,7 +10,7 @@ const LONGEST_NAME = 100;
 const LONGEST_ADDRESS = 300;
 const LONGEST_TYPED_REFERENCE = 40;
 
-const connection = z.object({
+export const connection = z.object({
   refNo: z.string(),
   name: z.string(),
   mobile: z.string(),

@@ -16,6 +16,11 @@ const placesOf = (customerNo: string): Place[] => [
   { name: 'readings', icon: 'speedometer-outline', href: `/accounts/${customerNo}/reading` },
   { name: 'requests', icon: 'construct-outline', href: `/accounts/${customerNo}/requests` },
   {
+    name: 'complaints',
+    icon: 'chatbox-ellipses-outline',
+    href: `/complaints?customerNo=${customerNo}`,
+  },
+  {
     name: 'history',
     icon: 'time-outline',
     href: `/accounts/${customerNo}/history`,

@@ -9,7 +9,7 @@ import { LatestNews } from '@/components/information/LatestNews';
 import { OpenPayments } from '@/components/payments/OpenPayments';
 import { Loaded } from '@/components/shell/Loaded';
 import { Screen } from '@/components/shell/Screen';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Message } from '@/components/ui/Message';
 import { UpdatesBell } from '@/components/updates/UpdatesBell';
@@ -39,6 +39,27 @@ function AccountList({ accounts }: { accounts: Account[] }) {
   );
 }
 
+/** Neither needs a linked account: a neighbour's bill, or gas for another place. */
+function OtherErrands() {
+  const { t } = useWords();
+  return (
+    <ButtonRow>
+      <Button
+        kind="plain"
+        icon="flash-outline"
+        label={t('welcome.quickPay.label')}
+        onPress={() => router.navigate('/quick-pay')}
+      />
+      <Button
+        kind="plain"
+        icon="flame-outline"
+        label={t('welcome.newConnection.label')}
+        onPress={() => router.navigate('/connections')}
+      />
+    </ButtonRow>
+  );
+}
+
 function useTotalDue(accounts: Account[] = []): string | undefined {
   const { t } = useWords();
   if (accounts.length < 2) return undefined;
@@ -64,6 +85,7 @@ export function Home() {
       <Invitations />
       <Loaded query={accounts}>{(list) => <AccountList accounts={list} />}</Loaded>
       {accounts.data && <LatestNews count={1} />}
+      {!accounts.isPending && <OtherErrands />}
     </Screen>
   );
 }

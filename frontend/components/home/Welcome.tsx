@@ -15,6 +15,7 @@ import { useWords } from '@/hooks/use-words';
 
 const OPEN_TO_VISITORS = [
   { name: 'quickPay', icon: 'flash-outline', href: '/quick-pay' },
+  { name: 'newConnection', icon: 'flame-outline', href: '/connections' },
   { name: 'cng', icon: 'car-outline', href: '/cng' },
   { name: 'information', icon: 'information-circle-outline', href: '/information' },
 ] as const;

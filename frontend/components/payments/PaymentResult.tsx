@@ -4,6 +4,7 @@ import { indianDate } from '@neeljyot/domain/dates';
 import { formatMoney } from '@neeljyot/domain/money';
 import { router } from 'expo-router';
 
+import { GetHelp } from '@/components/complaints/GetHelp';
 import { RowsCard } from '@/components/ui/Card';
 import { CopyRow } from '@/components/ui/CopyRow';
 import { Message } from '@/components/ui/Message';
@@ -11,7 +12,7 @@ import { Pill } from '@/components/ui/Pill';
 import { LinkRow, Row } from '@/components/ui/Row';
 import { BILL_LOOKS } from '@/constants/looks';
 import { useWords } from '@/hooks/use-words';
-import { OUTCOMES, type Outcome } from '@/lib/payment-outcome';
+import { mayNeedHelp, OUTCOMES, type Outcome } from '@/lib/payment-outcome';
 
 function Details({ payment }: { payment: Payment }) {
   const { t, dates } = useWords();
@@ -93,6 +94,7 @@ export function PaymentResult({ payment, outcome }: { payment: Payment; outcome:
         body={body}
       />
       <Details payment={payment} />
+      {mayNeedHelp(outcome) && <GetHelp category="payment" subject={payment} />}
       <AppliedTo payment={payment} />
     </>
   );

@@ -3,6 +3,7 @@ import { formatNumber } from '@neeljyot/domain/numbers';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useReadingComplaint } from '@/hooks/complaints/use-reading-complaint';
 import { useWords } from '@/hooks/use-words';
 import { describeError, hasCode } from '@/lib/api/errors';
 import { useIsOffline } from '@/stores/connection';
@@ -29,9 +30,19 @@ export function DidYouMean({
   );
 }
 
-export function LowReading(_: { customerNo: string }) {
+export function LowReading({ customerNo }: { customerNo: string }) {
   const { t } = useWords();
-  return <Notice tone="blue" title={t('readings.reallyLow')} body={t('readings.reallyLowBody')} />;
+  const complain = useReadingComplaint(customerNo);
+  return (
+    <Notice tone="blue" title={t('readings.reallyLow')} body={t('readings.reallyLowBody')}>
+      <Button
+        kind="tonal"
+        icon="camera-outline"
+        label={t('readings.complain')}
+        onPress={complain}
+      />
+    </Notice>
+  );
 }
 
 export function CarriedGas({ meter: { carriedScm } }: { meter: Meter }) {

@@ -4,6 +4,7 @@ import { isOwnersToChange } from '@neeljyot/domain/requests';
 import { REQUEST_COURSE } from '@neeljyot/domain/tracking';
 import { router } from 'expo-router';
 
+import { GetHelp } from '@/components/complaints/GetHelp';
 import { Timeline } from '@/components/tracking/Timeline';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { CopyRow } from '@/components/ui/CopyRow';
@@ -74,6 +75,7 @@ export function RequestDetail({ account, request, onChangeDate }: Props) {
         <Row label={t('requests.address')} hint={account.address} />
         {note !== '' && <Row label={t('requests.note.yours')} hint={note} />}
       </RowsCard>
+      <GetHelp category="service" subject={request} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { Update } from '@neeljyot/domain/contracts/updates';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -21,12 +22,13 @@ export function usePushMessages(): void {
   const screen = usePathname();
   const wordsFor = useUpdateWords();
   const { markRead, open } = useReadUpdates();
+  const isOnScreen = (update: Update) => subjectOf(update).split('?')[0] === screen;
 
   const heed = useEffectEvent(({ news }: PushMessage) => {
     void refreshUserData();
     // What changes before the user's eyes needs no toast over it.
-    markRead(news.filter((update) => subjectOf(update) === screen));
-    const unseen = news.filter((update) => subjectOf(update) !== screen);
+    markRead(news.filter(isOnScreen));
+    const unseen = news.filter((update) => !isOnScreen(update));
     const [latest] = unseen;
     if (!latest) return;
     if (unseen.every(({ subjectId }) => subjectId === latest.subjectId))

@@ -8,6 +8,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 
 import { call } from '@/lib/api/client';
+import { complaintHref } from '@/lib/complaint-links';
 import { apiQuery } from '@/lib/query/api-query';
 import { isOffline, useConnection } from '@/stores/connection';
 
@@ -15,7 +16,7 @@ export const updatesQuery = apiQuery('user', listUpdates, {});
 export const unreadUpdatesQuery = apiQuery('user', listUnreadUpdates, {});
 
 /** The screen that an update is about. */
-export function subjectOf({ kind, customerNo, subjectId }: Update): Href {
+export function subjectOf({ kind, customerNo, subjectId }: Update): Href & string {
   switch (kind) {
     case 'bill':
       return `/accounts/${customerNo}/bills/${subjectId}`;
@@ -24,7 +25,7 @@ export function subjectOf({ kind, customerNo, subjectId }: Update): Href {
     case 'request':
       return `/accounts/${customerNo}/requests/${subjectId}`;
     case 'complaint':
-      return `/complaints/${subjectId}` as Href;
+      return complaintHref({ id: subjectId, customerNo });
   }
 }
 

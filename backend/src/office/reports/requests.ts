@@ -1,13 +1,8 @@
-import { hasEnded, REQUEST_COURSE } from '@neeljyot/domain/tracking';
-import { REQUEST_STATUSES, type RequestStatus } from '@neeljyot/domain/vocabulary';
-import { Option } from 'commander';
+import { REQUEST_COURSE } from '@neeljyot/domain/tracking';
 
 import { requestsIn } from '../../services/requests/register';
-import * as cell from '../../services/tables/cells';
-import { parsedAs } from '../command';
 import { report } from '../report';
-
-const OPEN = REQUEST_STATUSES.filter((status) => !hasEnded(REQUEST_COURSE, status));
+import { byStatus } from '../status-options';
 
 export const requestsReport = report({
   name: 'requests',
@@ -27,12 +22,5 @@ export const requestsReport = report({
     'createdAt',
     'note',
   ],
-  options: [
-    new Option('--status <status>', 'only those in this status').argParser(
-      parsedAs(cell.oneOf(REQUEST_STATUSES)),
-    ),
-    new Option('--all', 'also those that have ended').conflicts('status'),
-  ],
-  rows: (ctx, { status, all }: { status?: RequestStatus; all?: boolean }) =>
-    requestsIn(ctx, status ? [status] : all ? REQUEST_STATUSES : OPEN),
+  ...byStatus(REQUEST_COURSE, requestsIn),
 });

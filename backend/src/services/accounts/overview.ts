@@ -4,8 +4,8 @@ import { statement } from '../../db/statement';
 import { BILL_IS_VISIBLE, LAST_READING, OLDEST_BILL_FIRST } from './sql';
 
 const BILL_AT_A_GLANCE = `json_build_object(
-  'id', b.id, 'periodFrom', b.period_from, 'periodTo', b.period_to, 'dueDate', b.due_date,
-  'scm', b.scm, 'total', b.total, 'due', greatest(b.total - b.paid, 0))`;
+  'id', b.id, 'billNo', b.bill_no, 'periodFrom', b.period_from, 'periodTo', b.period_to,
+  'dueDate', b.due_date, 'scm', b.scm, 'total', b.total, 'due', greatest(b.total - b.paid, 0))`;
 
 const LIVE_BILLS = `
   from bills b where b.customer_no = a.customer_no and b.voided_at is null and ${BILL_IS_VISIBLE}`;

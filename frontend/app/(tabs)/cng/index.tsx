@@ -7,7 +7,7 @@ import { NearbyControls } from '@/components/cng/NearbyControls';
 import { SearchControls } from '@/components/cng/SearchControls';
 import { StationBrowser } from '@/components/cng/StationBrowser';
 import { Loaded } from '@/components/shell/Loaded';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choices';
 import { Inline } from '@/components/ui/Layout';
 import { Message } from '@/components/ui/Message';
@@ -17,6 +17,7 @@ import { useNearby } from '@/hooks/cng/use-nearby';
 import { useStationSearch } from '@/hooks/cng/use-station-search';
 import { useStations } from '@/hooks/cng/use-stations';
 import { useWords } from '@/hooks/use-words';
+import { openCngComplaints } from '@/lib/complaint-links';
 
 const VIEWS = ['list', 'nearby', 'enroute'] as const;
 const NO_STATIONS: Station[] = [];
@@ -30,6 +31,11 @@ function Shortcuts() {
         icon="calculator-outline"
         label={t('savings.short')}
         onPress={() => router.navigate('/cng/savings')}
+      />
+      <IconButton
+        icon="chatbox-ellipses-outline"
+        label={t('complaints.mineCng')}
+        onPress={openCngComplaints}
       />
     </Inline>
   );

@@ -12,6 +12,7 @@ import { STATION_LOOKS, StationPill } from '@/components/cng/StationStatus';
 import { Loaded } from '@/components/shell/Loaded';
 import { NothingHere } from '@/components/shell/NothingHere';
 import { Screen } from '@/components/shell/Screen';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/Layout';
@@ -22,6 +23,7 @@ import { useCngPrice } from '@/hooks/cng/use-cng-price';
 import { useStationWords } from '@/hooks/cng/use-station-words';
 import { useStations } from '@/hooks/cng/use-stations';
 import { useWords } from '@/hooks/use-words';
+import { openComplaintForm } from '@/lib/complaint-links';
 
 const MAP_HEIGHT = 190;
 
@@ -95,7 +97,18 @@ export default function StationScreen() {
     <Screen
       isRefreshable
       title={t('cng.station.title')}
-      footer={station && <NavigateButton station={station} />}
+      footer={
+        station && (
+          <ButtonRow>
+            <Button
+              kind="tonal"
+              label={t('complaints.report')}
+              onPress={() => openComplaintForm({ stationId: id })}
+            />
+            <NavigateButton station={station} />
+          </ButtonRow>
+        )
+      }
     >
       <Loaded query={query}>
         {(stations) =>

@@ -8,10 +8,9 @@ import { AccountScreen } from '@/components/accounts/AccountScreen';
 import { ChangeDate } from '@/components/requests/ChangeDate';
 import { PayFeeButton } from '@/components/requests/PayFeeButton';
 import { RequestDetail } from '@/components/requests/RequestDetail';
-import { Loaded, LoadFailed } from '@/components/shell/Loaded';
-import { NothingHere } from '@/components/shell/NothingHere';
+import { Loaded } from '@/components/shell/Loaded';
 import { Screen } from '@/components/shell/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { NotInList } from '@/components/tracking/NotInList';
 import { requestsQuery } from '@/hooks/requests/use-requests';
 import { useWords } from '@/hooks/use-words';
 
@@ -22,19 +21,7 @@ function OneRequest({ account, id }: { account: Account; id: string }) {
   const [isChangingDate, setChangingDate] = useState(false);
   const request = query.data?.find((each) => each.id === id);
 
-  if (!request) {
-    return (
-      <Screen title={t('requests.title')}>
-        {query.isFetching ? (
-          <Skeleton />
-        ) : query.error ? (
-          <LoadFailed error={query.error} onRetry={() => void query.refetch()} />
-        ) : (
-          <NothingHere />
-        )}
-      </Screen>
-    );
-  }
+  if (!request) return <NotInList title={t('requests.title')} list={query} />;
   if (isChangingDate && isOwnersToChange(request.status))
     return <ChangeDate request={request} onClose={() => setChangingDate(false)} />;
 

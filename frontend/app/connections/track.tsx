@@ -1,0 +1,5 @@
+import { TrackForm } from '@/components/connections/TrackForm';
+
+export default function TrackScreen() {
+  return <TrackForm />;
+}

@@ -1,0 +1,50 @@
+import { hasEnded, type Course } from '@neeljyot/domain/tracking';
+import { router, type Href } from 'expo-router';
+import type { ComponentProps } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Icon, IconBadge } from '@/components/ui/Icon';
+import { Inline, Stack, Wrap } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { IconName } from '@/constants/looks';
+
+import { StepsBar } from './StepsBar';
+
+interface Props {
+  href: Href;
+  icon: IconName;
+  title: string;
+  line: string;
+  pill: ComponentProps<typeof Pill>;
+  reference?: string;
+  progress?: { course: Course; status: string };
+}
+
+/** A request, a complaint or an application, as a list shows it. */
+export function MatterCard({ href, icon, title, line, pill, reference, progress }: Props) {
+  return (
+    <Touchable onPress={() => router.navigate(href)}>
+      <Card>
+        <Inline>
+          <IconBadge name={icon} />
+          <Stack fills>
+            <Text variant="strong">{title}</Text>
+            <Text variant="small" colour="secondary">
+              {line}
+            </Text>
+          </Stack>
+          <Icon name="chevron-forward" size={20} colour="secondary" />
+        </Inline>
+        {progress && !hasEnded(progress.course, progress.status) && <StepsBar {...progress} />}
+        <Wrap spread>
+          <Pill {...pill} />
+          <Text variant="small" colour="secondary">
+            {reference}
+          </Text>
+        </Wrap>
+      </Card>
+    </Touchable>
+  );
+}

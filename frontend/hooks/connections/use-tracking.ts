@@ -1,0 +1,38 @@
+import { trackConnection } from '@neeljyot/domain/contracts/connections';
+import { MINUTE } from '@neeljyot/domain/dates';
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { call } from '@/lib/api/client';
+import { hasCode } from '@/lib/api/errors';
+import {
+  forgetApplication,
+  rememberApplication,
+  type KnownApplication,
+  type TrackedBy,
+} from '@/stores/applications';
+
+/** The phone's copy follows the answer, and goes if the application has been erased. */
+export async function lookUp({ refNo, mobile }: TrackedBy) {
+  try {
+    const application = await call(trackConnection, { body: { refNo, mobile } });
+    rememberApplication(application);
+    return application;
+  } catch (error) {
+    if (hasCode(error, 'no_such_application')) forgetApplication({ refNo, mobile });
+    throw error;
+  }
+}
+
+export const useLookUp = () => useMutation({ mutationFn: lookUp });
+
+export function useLatest({ application, checkedAt }: KnownApplication) {
+  const { refNo, mobile } = application;
+  return useQuery({
+    queryKey: ['user', trackConnection.path, refNo, mobile],
+    queryFn: () => lookUp({ refNo, mobile }),
+    initialData: application,
+    initialDataUpdatedAt: checkedAt,
+    // Look-ups are limited, and an application moves only every few days.
+    staleTime: MINUTE,
+  });
+}
