@@ -5,6 +5,7 @@ import { HOUR } from '@neeljyot/domain/dates';
 import { billHistoryQuery, billQuery, paymentHistoryQuery } from '@/hooks/bills/bill-queries';
 import { roadsQuery } from '@/hooks/cng/use-roads';
 import { stationsQuery } from '@/hooks/cng/use-stations';
+import { complaintsQuery } from '@/hooks/complaints/complaints-query';
 import { consumptionQuery } from '@/hooks/consumption/use-consumption';
 import { contactsQuery } from '@/hooks/contacts/use-contacts';
 import { guestsQuery } from '@/hooks/guests/use-guests';
@@ -48,6 +49,7 @@ async function saveAccount({ customerNo, role, latestBill, unpaidBills }: Accoun
   if (role !== 'owner') return;
   await saveAhead(requestsQuery(customerNo));
   await saveAhead(feesQuery(customerNo));
+  await saveAhead(complaintsQuery(customerNo));
   await saveAhead(meterQuery(customerNo));
   await saveAhead(guestsQuery(customerNo));
   await saveAhead(contactsQuery(customerNo));
@@ -55,6 +57,7 @@ async function saveAccount({ customerNo, role, latestBill, unpaidBills }: Accoun
 
 async function saveUser() {
   await saveAhead(updatesQuery);
+  await saveAhead(complaintsQuery());
 }
 
 /** They are large, so a link too slow for them is not made to try again at once. */
