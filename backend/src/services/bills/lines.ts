@@ -37,17 +37,17 @@ const PERCENTAGE = /\(?@? ?(\d+(?:\.\d+)?) ?%\)?$/;
  * lines their translations and codes, and the rate card's price where it yields the amount exactly.
  */
 export function lineReader({ segment, rates }: Tariff): (bill: Charged) => ChargeLine[] {
-  const plain = remembering(plainName);
-  const onRateCard = (name: string) => rates.find(({ label }) => plain(label) === plain(name));
+  const onRateCard = (name: string) =>
+    rates.find(({ label }) => plainName(label) === plainName(name));
 
   const meaningOf = remembering((label): Meaning => {
     const [name = label, percent] = label.split(PERCENTAGE);
     const [exact, listed, usual] = [onRateCard(label), onRateCard(name), usualCharge(name)];
     const translation = (key: 'labelGu' | 'labelHi') => {
-      const words = listed?.[key] ?? usual?.[key];
+      const words = listed?.[key] ?? usual[key];
       return exact?.[key] ?? (words && percent ? `${words} ${percent}%` : words);
     };
-    const code = usual?.code ?? (exact ?? listed)?.code;
+    const code = usual.code ?? (exact ?? listed)?.code;
     return { code, labelGu: translation('labelGu'), labelHi: translation('labelHi') };
   });
 

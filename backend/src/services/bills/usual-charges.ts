@@ -1,5 +1,7 @@
 import type { ChargeLine } from '@neeljyot/domain/rates';
 
+import { remembering } from '../tables/remembering';
+
 type Usual = [name: string, gu: string, hi: string, code?: string];
 
 // Each pattern is for a whole name, in lower case, without a closing "charges", "fee" or "amount".
@@ -36,15 +38,15 @@ const CHARGES = USUAL.map(([name, labelGu, labelHi, code]) => ({
 export type Meaning = Pick<ChargeLine, 'labelGu' | 'labelHi' | 'code'>;
 
 /** Without case or punctuation, so that "Round-Off" is "round off" and "V.A.T." is "vat". */
-export const plainName = (label: string) =>
+export const plainName = remembering((label) =>
   label
     .toLowerCase()
     .replaceAll('.', '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
-    .trim();
+    .trim(),
+);
 
-/** What a name that billing systems commonly use means, or undefined for any other. */
-export function usualCharge(name: string): Meaning | undefined {
-  const plain = plainName(name);
-  return CHARGES.find(({ pattern }) => pattern.test(plain))?.meaning;
-}
+/** What a name that billing systems commonly use means. Any other name means nothing. */
+export const usualCharge = remembering(
+  (name): Meaning => CHARGES.find(({ pattern }) => pattern.test(plainName(name)))?.meaning ?? {},
+);
