@@ -59,6 +59,36 @@ test('a later launch fetches again only what has changed', async ({ phone, backe
   await expect(phone.text('Paid').first()).toBeVisible();
 });
 
+test('the cache is cut back to its limit, and a lost account takes its receipts along', async ({
+  phone,
+  backend,
+  page,
+}) => {
+  const { account, bill, owner } = await given.givenHousehold(backend);
+  const payment = await given.givenCounterPayment(backend, account, { amount: 100 });
+  await cutOff(phone, backend);
+  await phone.launch({ as: owner });
+  await page.evaluate(() => {
+    for (const day of [3, 1, 2])
+      localStorage[`cache-["user","/bills/:id","old-${day}"]`] = JSON.stringify({
+        state: { data: 'ક'.repeat(480_000), dataUpdatedAt: day },
+      });
+  });
+  await reconnect(phone, backend);
+  await phone.restart();
+  await expect.poll(() => savedKeys(phone)).not.toContain('old-1');
+  for (const kept of ['old-2', 'old-3', bill.id, payment.id])
+    expect(await savedKeys(phone)).toContain(kept);
+
+  await backend.query('delete from account_links');
+  await phone.restart();
+  await expect
+    .poll(() =>
+      page.evaluate((no) => JSON.stringify(localStorage).includes(no), account.customerNo),
+    )
+    .toBe(false);
+});
+
 test('a write that times out after the server stored it is not made twice', async ({
   phone,
   backend,
@@ -109,8 +139,7 @@ test('damaged or full storage never stops the start', async ({ phone, backend, p
   });
   const damage = (text) =>
     page.evaluate((text) => {
-      for (const key of Object.keys(localStorage).sort())
-        if (key !== 'session') localStorage[key] = text;
+      for (const key of Object.keys(localStorage)) if (key !== 'session') localStorage[key] = text;
     }, text);
   await damage(wrongShapes);
   await phone.restart();

@@ -1,5 +1,6 @@
 import { ARTICLE_KINDS, type ArticleKind } from '@neeljyot/domain/contracts/content';
 
+import type { Cell } from '../tables/cell';
 import * as cell from '../tables/cells';
 import { language } from '../tables/language';
 import { tableImport } from './table-import';
@@ -9,6 +10,12 @@ export const ARTICLE_NAMES: Record<ArticleKind, string> = {
   news: 'news items',
   faqs: 'common questions',
   safety: 'safety tips',
+};
+
+/** A 12 that has been a spreadsheet's number may come back as 12.0, and is still the same item. */
+const id: Cell<string> = {
+  ...cell.identifier,
+  read: (written) => cell.identifier.read(written.replace(/^(\d+)\.0$/, '$1')),
 };
 
 const LARGEST_FEED_KB = 1000;
@@ -40,7 +47,7 @@ export const articleImports = ARTICLE_KINDS.map((kind) =>
     name: kind,
     about: ARTICLE_NAMES[kind],
     columns: {
-      id: cell.identifier,
+      id,
       language,
       title: cell.text(200),
       body: cell.paragraphs(5000),
