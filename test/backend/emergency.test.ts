@@ -83,3 +83,13 @@ test('a withdrawn number stays out through later imports, until it is restored',
   await office(backend, 'restore', 'emergency', 'SRT/02610000109');
   expect(await listed('areaCode=SRT&lang=all')).toHaveLength(3);
 });
+
+test('a list of several batches loads whole, up to what a phone can save', async () => {
+  const rows = Array.from(
+    { length: 2997 },
+    (_, n) => `A${n % 500},Area,Leaks,0261 000${String(n).padStart(4, '0')},,,`,
+  );
+  expect((await publish(...rows)).stderr).toContain('more than 3000 rows');
+  expect((await publish(...rows.slice(1))).stdout).toContain('2,996 added');
+  expect(await listed('lang=all')).toHaveLength(3000);
+});

@@ -1,6 +1,7 @@
 import type { RateItem } from '@neeljyot/domain/contracts/content';
 import { rateInForce } from '@neeljyot/domain/rates';
 import { SEGMENTS, type Segment } from '@neeljyot/domain/vocabulary';
+import { StyleSheet } from 'react-native';
 
 import { NothingHere } from '@/components/shell/NothingHere';
 import { Card, RowsCard } from '@/components/ui/Card';
@@ -68,7 +69,7 @@ export function RateDetail({ rates, code, segment }: Props) {
   return (
     <>
       <Card>
-        <Wrap style={{ alignItems: 'baseline' }}>
+        <Wrap style={styles.price}>
           <Text variant="amount">{priceOf(first)}</Text>
           <Text colour="secondary">{unitOf(first)}</Text>
         </Wrap>
@@ -99,3 +100,5 @@ export function RateDetail({ rates, code, segment }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ price: { alignItems: 'baseline' } });

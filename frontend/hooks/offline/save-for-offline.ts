@@ -27,7 +27,7 @@ async function saveInformation() {
   for (const kind of ARTICLE_KINDS) await saveAhead(articlesQuery(kind));
 }
 
-async function saveAccount({ customerNo, role, latestBill, unpaidBills }: Account) {
+async function saveAccount({ customerNo, role, outstanding, latestBill, unpaidBills }: Account) {
   const bills = await saveAhead(billHistoryQuery(customerNo));
   const payments = await saveAhead(paymentHistoryQuery(customerNo));
   await saveAhead(consumptionQuery(customerNo));
@@ -40,10 +40,11 @@ async function saveAccount({ customerNo, role, latestBill, unpaidBills }: Accoun
     );
 
   const received = payments.filter(({ status }) => status === 'success');
-  for (const { id, status, refund } of received.slice(0, RECEIPTS_PER_ACCOUNT))
+  for (const { id, refund } of received.slice(0, RECEIPTS_PER_ACCOUNT))
     await saveAhead(
       paymentQuery(id),
-      (saved) => saved.status === status && saved.refund === refund,
+      (saved) =>
+        saved.status === 'success' && saved.refund === refund && saved.outstanding === outstanding,
     );
 
   if (role !== 'owner') return;
