@@ -5,7 +5,9 @@ import { expect } from '@playwright/test';
 
 import { seedIfEmpty } from '../../dev/data/seed';
 import type { Backend } from '../support/backend';
+import { applyFor, complain } from '../support/complaints';
 import { givenUser } from '../support/given';
+import { askFor, requestsOf } from '../support/requests';
 import type { Phone } from './phone';
 
 const HOUSEHOLD = '9825012345';
@@ -19,23 +21,22 @@ const ROUTES = readdirSync(join(import.meta.dirname, '../../frontend/app'), { re
   .sort();
 
 const firstIdAt = (path: string) => async (user) => (await user.get(path)).body[0]?.id;
-const idOfNew = (path: string, body: object) => async (user) =>
-  (await user.post(path, body)).body.id;
 
 /** What stands for each parameter, by the folder that it is in. */
 const FILLERS = {
   'accounts/[customerNo]': () => HOME,
   'articles/[kind]/[id]': () => 'news/fake-messages',
   'bills/[id]': firstIdAt(`/accounts/${HOME}/bills`),
+  'complaints/[id]': async (user) => (await complain(user)).body.id,
+  'connections/[refNo]': async (user) => (await applyFor(user)).body.refNo,
   'contacts/[kind]': () => 'email',
   'payments/[id]': firstIdAt(`/accounts/${HOME}/payments`),
   'rates/[code]': () => 'gas',
   'receipts/[id]': firstIdAt(`/accounts/${HOME}/payments`),
-  'requests/[id]': idOfNew('/service-requests', {
-    customerNo: HOME,
-    type: 'geyser_point',
-    preferredDate: '2027-01-12',
-  }),
+  'requests/[id]': async (user) => {
+    await askFor(user, { customerNo: HOME });
+    return (await requestsOf(user, { customerNo: HOME }))[0]?.id;
+  },
   'sign-in-details/[kind]': () => 'mobile',
   'stations/[id]': firstIdAt('/stations'),
 };
