@@ -1,20 +1,14 @@
-import type { IsoDate } from '@neeljyot/domain/dates';
+import { localDayOf, localNoonOf } from '@neeljyot/domain/local-day';
 import DateTimePicker, {
   DateTimePickerAndroid,
   type DateTimePickerEvent,
 } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { colours } from '@/constants/colours';
 import { useWords } from '@/hooks/use-words';
 import type { DatePickerProps } from '@/lib/ports/date-picker';
-
-// The picker stays in the phone's own zone, and a day crosses to it and back by its name, never as
-// an instant. Noon is the hour that no change of the clocks can skip.
-const localNoonOf = (date: IsoDate) => parseISO(`${date}T12:00`);
 
 /** iOS draws its calendar in the page. Android has only a dialog, which a button opens. */
 export function SystemDatePicker({ label, value, first, last, onChange }: DatePickerProps) {
@@ -25,7 +19,7 @@ export function SystemDatePicker({ label, value, first, last, onChange }: DatePi
     minimumDate: localNoonOf(first),
     maximumDate: localNoonOf(last),
     onChange({ type }: DateTimePickerEvent, chosen?: Date) {
-      if (type === 'set' && chosen) onChange(format(chosen, 'yyyy-MM-dd'));
+      if (type === 'set' && chosen) onChange(localDayOf(chosen));
     },
   };
 
