@@ -6,6 +6,7 @@ import {
   listRequests,
 } from '@neeljyot/domain/contracts/requests';
 
+import { asOwner } from '../services/people/members';
 import { preferAnotherDate, withdrawRequest } from '../services/requests/change';
 import { feeQuotes, openRequest } from '../services/requests/create';
 import { requestsOf, viewRequest } from '../services/requests/view';
@@ -16,9 +17,10 @@ export const requestsRouter: Router = ({ route, ctx }) => {
 
   route(listRequests, ({ query }) => requestsOf(ctx, query.customerNo));
 
-  route(createRequest, async ({ body, once }) =>
-    viewRequest(ctx, await once((tx) => openRequest(tx, body))),
-  );
+  route(createRequest, async ({ user, body, once }) => {
+    const owner = { userId: user.id, customerNo: body.customerNo };
+    return viewRequest(ctx, await once((tx) => asOwner(tx, owner, () => openRequest(tx, body))));
+  });
 
   route(changeRequestDate, async ({ user, params: { id }, body }) => {
     await preferAnotherDate(ctx, { id, userId: user.id }, body.preferredDate);

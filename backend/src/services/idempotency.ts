@@ -11,12 +11,13 @@ export type Create = (tx: ServerContext) => Promise<string>;
 
 interface Intent {
   key: string | undefined;
-  caller: string;
+  /** Null for a visitor who names no device. They share their keys with all such visitors. */
+  caller: string | null;
   route: string;
   input: unknown;
 }
 
-const alreadySent = (existingId: string) =>
+const alreadySent = (existingId?: string) =>
   new Refusal(
     409,
     'already_sent',
@@ -43,7 +44,9 @@ export function createOnce(ctx: ServerContext, intent: Intent, create: Create): 
       .select()
       .from(idempotencyKeys)
       .where(eq(idempotencyKeys.keyHash, keyHash));
-    if (earlier && earlier.bodyHash !== bodyHash) throw alreadySent(earlier.createdId);
+    if (earlier && earlier.bodyHash !== bodyHash) {
+      throw alreadySent(intent.caller ? earlier.createdId : undefined);
+    }
     if (earlier) return earlier.createdId;
 
     const createdId = await create(tx);

@@ -60,7 +60,8 @@ export const money = z.codec(
   { decode: toPaise, encode: toRupees },
 );
 
-export const id = z.uuid();
+/** PostgreSQL reads a UUID in either case, but our own comparisons are of text. */
+export const id = z.uuid().toLowerCase();
 export const isoDate = z.iso.date(failsWith('date'));
 /** An instant stays a string, so that it reads back the same from the phone's cache. */
 export const instant = z.iso.datetime({ offset: true });

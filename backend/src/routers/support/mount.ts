@@ -61,15 +61,15 @@ export function mounter(app: FastifyInstance, ctx: ServerContext) {
         const query = contract.query ? (request.query as { lang?: Language }) : undefined;
         const language = query?.lang ?? requestLanguage(request);
         const once = (create: Create) => {
+          const deviceId = header(request, 'x-device-id');
           const intent = {
             key: header(request, 'idempotency-key'),
-            caller: caller.user?.id ?? `device/${header(request, 'x-device-id') ?? ''}`,
+            caller: caller.user?.id ?? (deviceId ? `device/${deviceId}` : null),
             route: contract.path,
             input: [params, body],
           };
           return createOnce(ctx, intent, create);
         };
-        void reply.header('cache-control', 'no-store');
         const call = { ...caller, params, query, body, language, once, request, reply };
         return handle(call as unknown as Call<C>);
       },
