@@ -1,10 +1,11 @@
 import type { ServerContext } from '../context';
+import { dropExpiredRows } from '../services/housekeeping';
 import { deliver, deliveryJob } from '../services/messages';
 import { sweepPayments } from '../services/payments/follow-up';
 import { refundJob, sendRefund } from '../services/payments/refunds';
 import { erasePersonalData } from '../services/people/deletion';
 import { sweepPhotos } from '../services/photos/store';
-import type { Job } from '../services/queue';
+import { freeOrphanedJobs, type Job } from '../services/queue';
 import { dropOldUpdates } from '../services/updates/inbox';
 
 export interface Task {
@@ -24,7 +25,9 @@ export const TASKS: Task[] = [
   handle(deliveryJob, deliver),
   handle(refundJob, sendRefund),
   { name: 'sweep_payments', run: sweepPayments, schedule: '* * * * *' },
+  { name: 'free_orphaned_jobs', run: (ctx) => freeOrphanedJobs(ctx), schedule: '* * * * *' },
   { name: 'sweep_photos', run: sweepPhotos, schedule: '20 * * * *' },
   { name: 'erase_personal_data', run: erasePersonalData, schedule: '30 20 * * *' },
   { name: 'drop_old_updates', run: dropOldUpdates, schedule: '45 20 * * *' },
+  { name: 'drop_expired_rows', run: dropExpiredRows, schedule: '0 21 * * *' },
 ];

@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+
 import { Logger, parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import type { Pool } from 'pg';
 
@@ -26,11 +28,22 @@ function workerOptions(ctx: ServerContext, pgPool: Pool): RunnerOptions {
   };
 }
 
-export function startWorker(ctx: ServerContext, pool: Pool) {
+export async function startWorker(ctx: ServerContext, pool: Pool) {
+  // They go first, so that a backlog of messages cannot hold up the sweep.
+  const options = { maxAttempts: 1, priority: -1 };
   const scheduled = TASKS.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1 } }] : [],
+    schedule ? [{ task: name, match: schedule, options }] : [],
   );
-  return run({ ...workerOptions(ctx, pool), parsedCronItems: parseCronItems(scheduled) });
+  const parsedCronItems = parseCronItems(scheduled);
+  const events = new EventEmitter();
+  // A worker whose very first look at the queue fails keeps that failure, and never runs a job.
+  const firstLook = new Promise((resolve, reject) => {
+    events.once('job:start', resolve).once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }: { error: Error }) => reject(error));
+  });
+  const starting = run({ ...workerOptions(ctx, pool), parsedCronItems, events });
+  const [worker] = await Promise.all([starting, firstLook]);
+  return worker;
 }
 
 /** Runs the jobs that are due, then returns. */

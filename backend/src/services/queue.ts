@@ -26,3 +26,11 @@ export function defineJob<Payload>(name: string, attempts = 12): Job<Payload> {
 export const dropAbandoned = statement<[name: string]>(`
   select 1 from graphile_worker.complete_jobs(array(
     select id from graphile_worker.jobs where task_identifier = $1 and attempts >= max_attempts))`);
+
+/**
+ * Left alone, the queue waits four hours for a server that was killed. No job that can be tried
+ * again takes even one minute, so a lock this old belongs to a server that is gone.
+ */
+export const freeOrphanedJobs = statement<[]>(`
+  select graphile_worker.force_unlock_workers(array(
+    select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '3 minutes'))`);
