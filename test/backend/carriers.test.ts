@@ -39,6 +39,30 @@ test('mail fails with a wrong password, or in the clear where TLS is required', 
   expect(smtp.received).toEqual([]);
 });
 
+test.each([
+  'requireTLS=false',
+  'ignoreTLS=true',
+  'opportunisticTLS=true',
+  'secured=true',
+  'secure=true&secured=true',
+  'jsonTransport=true',
+])('?%s in the address does not let mail go in the clear', async (query) => {
+  const smtp = await started(startSmtp);
+  const mailer = smtpMailer({ url: `${smtp.url}?${query}`, from, requireTls: true });
+
+  await expect(mailer.send(mail)).rejects.toThrow('STARTTLS');
+});
+
+test('nor can the address make an untrusted certificate do', async () => {
+  const smtp = await started(() => startSmtp({ disabledCommands: [] }));
+  const url = `${smtp.url}?tls.rejectUnauthorized=false`;
+
+  await expect(smtpMailer({ url, from, requireTls: true }).send(mail)).rejects.toThrow(
+    'certificate',
+  );
+  expect(smtp.received).toEqual([]);
+});
+
 test('an SMS goes out as Unicode, with the DLT ids of its template', async () => {
   const kannel = await started(startKannel);
   const sms = kannelSms({

@@ -6,7 +6,7 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 /** An SMTP server on loopback, without TLS, that keeps the mail it is given. */
-export async function startSmtp() {
+export async function startSmtp(options = {}) {
   const received = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -20,7 +20,10 @@ export async function startSmtp() {
       received.push({ ...(await PostalMime.parse(await buffer(stream))), recipients });
       done();
     },
+    ...options,
   });
+  // A client that distrusts the certificate hangs up in the middle of the handshake.
+  smtp.on('error', () => undefined);
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `smtp://neeljyot:p%40ss@127.0.0.1:${smtp.server.address().port}`,

@@ -22,7 +22,9 @@ export function kannelSms({ url, entityId, templateIds }: KannelSettings): SmsGa
         const ids = { entity_id: entityId, template_id: templateIds[template] ?? '' };
         request.searchParams.set('meta-data', `?smpp?${new URLSearchParams(ids).toString()}`);
       }
-      const response = await fetch(request, { signal: AbortSignal.timeout(7 * SECOND) });
+      const signal = AbortSignal.timeout(7 * SECOND);
+      // A redirect could lead out of TLS.
+      const response = await fetch(request, { signal, redirect: 'error' });
       await response.body?.cancel();
       if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`);
     },

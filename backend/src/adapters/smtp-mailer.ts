@@ -10,7 +10,8 @@ export function smtpMailer(settings: { url: string; from: string; requireTls: bo
   const transport = createTransport(
     {
       url: settings.url,
-      requireTLS: settings.requireTls,
+      // Nodemailer lets the URL's query override its defaults, but no protection that is named here.
+      ...(settings.requireTls && { requireTLS: true, tls: { rejectUnauthorized: true } }),
       connectionTimeout: PATIENCE,
       greetingTimeout: PATIENCE,
       socketTimeout: PATIENCE,
