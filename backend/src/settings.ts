@@ -1,12 +1,16 @@
 import * as z from 'zod';
 
-const isLoopback = ({ hostname }: URL) =>
-  hostname === 'localhost' || hostname === '[::1]' || /^127(\.\d+){3}$/.test(hostname);
+/** Takes a URL's host name or a socket's address. */
+export const isLoopback = (host: string) =>
+  /^(localhost|\[::1]|::1|(::ffff:)?127(\.\d+){3})$/.test(host);
+
+/** Whatever goes to another machine must be encrypted. */
+export const needsTls = (url: string) => !isLoopback(new URL(url).hostname);
 
 const encryptedUrl = z
   .url({ protocol: /^https?$/, abort: true })
   .refine(
-    (url) => url.startsWith('https:') || isLoopback(new URL(url)),
+    (url) => url.startsWith('https:') || !needsTls(url),
     'must use https, unless it is on this machine',
   );
 
@@ -22,9 +26,42 @@ const jsonOf = <Schema extends z.ZodType>(schema: Schema) =>
     }
   }, schema);
 
+const listOf = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item));
+
+const count = z.coerce.number('must be a number').int().min(1);
+
+// A range of /0 would let every caller choose the address that they are counted under.
+const proxy = z
+  .string()
+  .refine(
+    (text) =>
+      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text).success &&
+      !text.endsWith('/0'),
+    'must list addresses or ranges, such as 10.0.0.0/24',
+  );
+
+/** How the API treats its callers. Each has a default. */
+export const httpSettings = z.object({
+  TRUSTED_PROXIES: listOf(proxy).default(['127.0.0.0/8', '::1']),
+  CORS_ORIGINS: listOf(encryptedUrl.transform((url) => new URL(url).origin)).default([]),
+  RATE_LIMIT_PER_DEVICE: count.default(600),
+  RATE_LIMIT_PER_ADDRESS: count.default(60_000),
+  ACCESS_LOG: z.stringbool('must be true or false').default(false),
+});
+
+export type HttpSettings = Omit<z.output<typeof httpSettings>, 'CORS_ORIGINS'> & {
+  CORS_ORIGINS: (string | RegExp)[];
+};
+
 export const databaseSettings = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
 
 export const serverSettings = databaseSettings.extend({
+  ...httpSettings.shape,
+  DATABASE_CONNECTIONS: count.default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   PUBLIC_URL: baseUrl,
@@ -40,11 +77,6 @@ export const serverSettings = databaseSettings.extend({
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 
-/** Mail to another machine must be encrypted, by `smtps` or by STARTTLS. */
-export const needsTls = (url: string) => !isLoopback(new URL(url));
-
-export class SettingsError extends Error {}
-
 /** Names every setting that is missing or wrong, and never repeats a value: they are secrets. */
 export function readSettings<Schema extends z.ZodType>(schema: Schema, env: NodeJS.ProcessEnv) {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
@@ -53,5 +85,5 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Node
   const faults = result.error.issues.map(({ path: [name], message }) =>
     String(name) in given ? `${String(name)}: ${message}` : `${String(name)} is not set`,
   );
-  throw new SettingsError(faults.join('\n'));
+  throw new Error(faults.join('\n'));
 }

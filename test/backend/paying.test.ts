@@ -18,7 +18,8 @@ test('a bill is paid on the payment page, which leads back to the app', async ()
   const body = new URLSearchParams({ choice: 'Pay successfully' });
   const returnPage = await fetch(redirectUrl, { method: 'POST', body });
   expect(await returnPage.text()).toContain(`"neeljyot://payments/${id}">નીલજ્યોત પર પાછા જાઓ`);
-  expect(returnPage.headers.get('cross-origin-opener-policy')).toBe('unsafe-none');
+  // Such a policy would cut a pop-up off from its opener, and it could not close itself.
+  expect(returnPage.headers.get('cross-origin-opener-policy')).toBeNull();
   expect(returnPage.headers.get('content-security-policy')).toContain("script-src 'sha256-");
 
   expect(await overview(owner)).toMatchObject({ outstanding: 0, unpaidBills: [] });

@@ -13,12 +13,21 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export const databaseOn = (client: Db['$client']): Db => drizzle({ client, casing: 'snake_case' });
 
-export function connect(url: string, connections = 10) {
+const timeLimits = (longestQuery: number): pg.PoolConfig => ({
+  statement_timeout: longestQuery,
+  // For a database that has gone silent, and so cannot apply its own limit.
+  query_timeout: longestQuery + SECOND,
+  // A server that freezes or loses its network must not keep an account locked.
+  idle_in_transaction_session_timeout: 30 * SECOND,
+});
+
+export function connect(url: string, connections = 10, longestQuery?: number) {
   const pool = new pg.Pool({
     connectionString: url,
     max: connections,
     connectionTimeoutMillis: 8 * SECOND,
     types,
+    ...(longestQuery && timeLimits(longestQuery)),
   });
   // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
   const ignore = () => undefined;

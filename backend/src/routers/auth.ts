@@ -3,12 +3,12 @@ import * as auth from '@neeljyot/domain/contracts/auth';
 import { closeSession } from '../services/auth/sessions';
 import { finishSignIn, startSignIn } from '../services/auth/sign-in';
 import { saveLanguage } from '../services/auth/users';
-import { bearerToken } from './support/headers';
+import { addressOf, bearerToken } from './support/headers';
 import { DONE, type Router } from './support/mount';
 
 export const authRouter: Router = ({ route, ctx }) => {
   route(auth.requestSignInCode, async ({ body, language, request }) => {
-    await startSignIn(ctx, { target: body.mobileOrEmail, language, address: request.ip });
+    await startSignIn(ctx, { target: body.mobileOrEmail, language, address: addressOf(request) });
     return DONE;
   });
 

@@ -8,13 +8,13 @@ import {
   type Visitor,
 } from '../services/connections/applications';
 import { Refusal } from '../services/refusal';
-import { header } from './support/headers';
+import { addressOf, header } from './support/headers';
 import type { Router } from './support/mount';
 
 /** A caller that names no device is one device per address. */
 const visitorOf = (request: FastifyRequest): Visitor => ({
-  device: header(request, 'x-device-id') ?? request.ip,
-  address: request.ip,
+  device: header(request, 'x-device-id') ?? addressOf(request),
+  address: addressOf(request),
 });
 
 export const connectionsRouter: Router = ({ route, ctx }) => {

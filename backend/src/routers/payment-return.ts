@@ -7,6 +7,7 @@ import { LANGUAGES } from '@neeljyot/domain/language';
 import type * as z from 'zod';
 
 import type { Router } from './support/mount';
+import { policyAllowing } from './support/security';
 
 // Where the provider's page sends the payer. Arriving here proves nothing, so the page claims no
 // result and reads no data: it only leads back to the app, which asks.
@@ -73,20 +74,21 @@ const page = ({ id, language }: Params) => `<!doctype html>
 <script>${SCRIPT}</script>
 </html>`;
 
-const only = (source: string) => [`'sha256-${hash('sha256', source, 'base64')}'`];
+const only = (source: string) => `'sha256-${hash('sha256', source, 'base64')}'`;
 
-const helmet = {
-  // Helmet's own policy would cut a pop-up off from its opener, and it could not close itself.
-  crossOriginOpenerPolicy: { policy: 'unsafe-none' as const },
-  contentSecurityPolicy: { directives: { scriptSrc: only(SCRIPT), styleSrc: only(STYLE) } },
-};
+const POLICY = policyAllowing(
+  `script-src ${only(SCRIPT)}`,
+  `style-src ${only(STYLE)}`,
+  "font-src 'self'",
+);
 
 export const paymentReturnRouter: Router = ({ app }) => {
   const schema = { summary: 'A page that leads the payer back to the app', params };
-  app.get<{ Params: Params }>(
-    '/payments/:id/return/:language',
-    { schema, helmet },
-    (request, reply) => reply.type('text/html; charset=utf-8').send(page(request.params)),
+  app.get<{ Params: Params }>('/payments/:id/return/:language', { schema }, (request, reply) =>
+    reply
+      .type('text/html; charset=utf-8')
+      .header('content-security-policy', POLICY)
+      .send(page(request.params)),
   );
 
   for (const [name, face] of Object.entries(FACES)) {

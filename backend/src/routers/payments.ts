@@ -10,17 +10,22 @@ import { quickPayDues } from '../services/payments/quick-pay';
 import { refreshPayment } from '../services/payments/settle';
 import { beginPayment } from '../services/payments/start';
 import { paymentHistory, viewPayment } from '../services/payments/view';
-import { header } from './support/headers';
+import { addressOf, header } from './support/headers';
 import { DONE, type Router } from './support/mount';
 
 export const paymentsRouter: Router = async ({ app, route, ctx }) => {
   route(lookUpDues, ({ params, request }) => {
-    const asker = { deviceId: header(request, 'x-device-id'), address: request.ip };
+    const asker = { deviceId: header(request, 'x-device-id'), address: addressOf(request) };
     return quickPayDues(ctx, params.customerNo, asker);
   });
 
   route(startPayment, ({ user, body, language, once, request }) => {
-    const caller = { userId: user?.id ?? null, deviceId: header(request, 'x-device-id'), language };
+    const caller = {
+      userId: user?.id ?? null,
+      deviceId: header(request, 'x-device-id'),
+      address: addressOf(request),
+      language,
+    };
     return beginPayment(ctx, body, caller, once);
   });
 
@@ -43,7 +48,9 @@ export const paymentsRouter: Router = async ({ app, route, ctx }) => {
       done(null, body);
     });
     const schema = { summary: 'The payment provider’s signed notice' };
-    scope.post<{ Body: Buffer | undefined }>('/payments/webhook', { schema }, async (request) => {
+    // Every notice comes from the provider's few addresses.
+    const options = { schema, config: { rateLimit: false as const } };
+    scope.post<{ Body: Buffer | undefined }>('/payments/webhook', options, async (request) => {
       await heedNotice(ctx, request.body ?? Buffer.alloc(0), request.headers);
       return DONE;
     });

@@ -1,6 +1,10 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
 import { describeFieldError } from '@neeljyot/domain/field-errors';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { isOutage, unavailable } from '../../services/health';
 import { notFound, Refusal } from '../../services/refusal';
 import { requestLanguage } from './headers';
 
@@ -39,11 +43,19 @@ function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
   if (error.validation?.[0]) return invalidInput(error.validation[0]);
   if (error.statusCode === 413) return tooLarge();
   if (error.statusCode && error.statusCode < 500) return unreadable(error.statusCode);
+  if (isOutage(error)) {
+    request.log.warn({ err: error, req: request }, 'The database did not answer');
+    return unavailable();
+  }
   request.log.error({ err: error, req: request }, 'A request failed');
   return ourFault();
 }
 
-function answer(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+export function answerError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
   const { status, code, text, details } = toRefusal(error, request);
   if (details.retryAfter) void reply.header('retry-after', details.retryAfter);
   void reply
@@ -52,10 +64,29 @@ function answer(error: FastifyError | Refusal, request: FastifyRequest, reply: F
     .send({ code, message: text[requestLanguage(request)], ...details });
 }
 
+const PARSER_STATUSES: Record<string, number> = {
+  ERR_HTTP_REQUEST_TIMEOUT: 408,
+  HPE_HEADER_OVERFLOW: 431,
+};
+
+/** For what Node could not read as HTTP. There is no request yet, and so no language. */
+export function answerUnparsed(error: { code: string }, socket: Socket): void {
+  const { status, code, message } = unreadable(PARSER_STATUSES[error.code] ?? 400);
+  const body = JSON.stringify({ code, message });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status] ?? ''}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
+}
+
 /** Every failure leaves as `{code, message}`, in the caller's language. */
 export function answerErrors(app: FastifyInstance): void {
-  app.setErrorHandler(answer);
+  app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => {
-    answer(notFound(), request, reply);
+    answerError(notFound(), request, reply);
   });
 }

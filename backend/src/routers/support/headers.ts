@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { pickLanguage, type Language } from '@neeljyot/domain/language';
 import type { FastifyRequest } from 'fastify';
 
@@ -6,6 +7,9 @@ import { badSession } from '../../services/auth/words';
 export function header(request: FastifyRequest, name: string): string | undefined {
   return request.headers[name]?.toString();
 }
+
+/** The address that limits count by. One IPv6 subscriber has a whole /64 to choose from. */
+export const addressOf = (request: FastifyRequest): string => normalizeIP(request.ip);
 
 export function requestLanguage(request: FastifyRequest): Language {
   return pickLanguage(request.headers['accept-language']?.split(',') ?? []);

@@ -13,12 +13,13 @@ const PATIENCE = 5 * SECOND;
 /** Where to send the payer: the provider's page, which is asked for until we have it. */
 export async function paymentPageFor(ctx: ServerContext, attempt: Attempt, language: Language) {
   if (attempt.pageUrl) return attempt.pageUrl;
-  const { id, providerRef, amount, reference } = attempt;
+  const { id, providerRef, amount, reference, customerNo } = attempt;
   const returnUrl = `${ctx.publicUrl}/payments/${id}/return/${language}`;
   // It ended without ever getting a page, so all that is left to open is its result.
   if (attempt.status !== 'initiated') return returnUrl;
 
-  const description = `Neeljyot ${reference}`;
+  // After a restore, the provider's record may be all that says whose money this is.
+  const description = `Neeljyot ${customerNo} ${reference}`;
   const order = { providerRef, amount, description, returnUrl, life: PAGE_LIFE };
   const { pageUrl } = await ctx.gateway
     .create(order, AbortSignal.timeout(PATIENCE))

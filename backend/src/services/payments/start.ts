@@ -1,5 +1,6 @@
 import type { startPayment } from '@neeljyot/domain/contracts/payments';
 import type { RequestOf } from '@neeljyot/domain/contracts/route';
+import { HOUR } from '@neeljyot/domain/dates';
 import type { Language } from '@neeljyot/domain/language';
 import type { Paise } from '@neeljyot/domain/money';
 import { and, eq } from 'drizzle-orm';
@@ -11,6 +12,7 @@ import { statement } from '../../db/statement';
 import { roleTowards } from '../accounts/access';
 import { withAccountsLocked } from '../accounts/lock';
 import type { Create } from '../idempotency';
+import { spendQuota, type Quota } from '../quota';
 import { notFound } from '../refusal';
 import { checkFeeIsDue, checkFeePayer } from '../requests/fees';
 import { keyedHash, randomReference } from '../secrets';
@@ -21,11 +23,15 @@ import { refreshOpenPayments } from './settle';
 import { canResumeAt } from './sql';
 import { paymentPending } from './words';
 
+// The sweep asks about each new payment for a week. It counts by payer, so nobody can lock a bill.
+const NEW_PAYMENTS: Quota = { name: 'new_payments', limit: 100, per: HOUR };
+
 type Order = RequestOf<typeof startPayment>['body'];
 
 interface Caller {
   userId: string | null;
   deviceId: string | undefined;
+  address: string;
   language: Language;
 }
 
@@ -124,7 +130,10 @@ export async function beginPayment(
   const id = await once((tx) =>
     withAccountsLocked(tx, [order.customerNo], async () => {
       await checkOrder(tx, order, payer);
-      return (await findResumable(tx, order, payer)) ?? storePayment(tx, order, payer);
+      const unused = await findResumable(tx, order, payer);
+      if (unused) return unused;
+      await spendQuota(tx, NEW_PAYMENTS, `${order.customerNo}/${caller.userId ?? caller.address}`);
+      return storePayment(tx, order, payer);
     }),
   );
 
