@@ -9,6 +9,7 @@ import { loadContent } from './content';
 import { inviteSampleGuests } from './guests';
 import { load } from './load';
 import { accountsOwnedBy, SAMPLE_LOGINS } from './logins';
+import { addSampleMatters } from './matters';
 import { sampleRates } from './rates';
 import { SAMPLE_ROADS } from './roads';
 import { SAMPLE_STATIONS } from './stations';
@@ -54,6 +55,7 @@ async function seed(ctx: Context, day: IsoDate) {
   );
   await linkOwners(ctx);
   await inviteSampleGuests(ctx);
+  await addSampleMatters(ctx, day);
   // The latest bills come after the links, so that they are news to their owners.
   await loadBilling(
     ctx,
