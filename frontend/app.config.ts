@@ -4,7 +4,7 @@ const BRAND = '#0a7ea4';
 
 // Optional. With a key, the native projects get Google's map. Without one, `hasMapKey` tells the
 // app to show the station lists alone. Set it alike for the native build and for the bundle.
-const mapKey = process.env.GOOGLE_MAPS_API_KEY as string | undefined;
+const mapKey = process.env.GOOGLE_MAPS_API_KEY;
 
 export default (): ExpoConfig => ({
   name: 'Neeljyot',

@@ -19,30 +19,35 @@ const findingOf = (fix: Location.LocationObject | null): Finding =>
     ? { position: { lat: fix.coords.latitude, lng: fix.coords.longitude } }
     : { trouble: 'unavailable' };
 
+/** Indoors a fix may never come, and the library has no time limit of its own. */
+function freshFix(options?: Location.LocationOptions) {
+  const givenUp = new Promise<null>((resolve) => setTimeout(() => resolve(null), LONGEST_WAIT));
+  return Promise.race([Location.getCurrentPositionAsync(options), givenUp]);
+}
+
 const WAYS = {
   async lastKnown(): Promise<Finding> {
     const { granted } = await Location.getForegroundPermissionsAsync();
-    return granted ? findingOf(await Location.getLastKnownPositionAsync()) : { trouble: 'denied' };
+    if (!granted) return { trouble: 'denied' };
+    const last = await Location.getLastKnownPositionAsync();
+    return findingOf(last ?? (await freshFix({ mayShowUserSettingsDialog: false })));
   },
 
   async current(): Promise<Finding> {
     const known = await Location.getForegroundPermissionsAsync();
-    const { granted, canAskAgain } =
-      known.granted || !known.canAskAgain
-        ? known
-        : await Location.requestForegroundPermissionsAsync();
+    const mustAsk = !known.granted && known.canAskAgain;
+    const { granted, canAskAgain } = mustAsk
+      ? await Location.requestForegroundPermissionsAsync()
+      : known;
     if (!granted) return { trouble: canAskAgain ? 'denied' : 'blocked' };
     const recent = await Location.getLastKnownPositionAsync({ maxAge: STILL_TRUE_FOR });
-    if (recent) return findingOf(recent);
-    // Indoors a fix may never come, and the library has no time limit of its own.
-    const givenUp = new Promise<null>((resolve) => setTimeout(() => resolve(null), LONGEST_WAIT));
-    return findingOf(await Promise.race([Location.getCurrentPositionAsync(), givenUp]));
+    return findingOf(recent ?? (await freshFix()));
   },
 };
 
 /**
- * Where the phone is. It is never saved or sent anywhere. `lastKnown` neither asks permission nor
- * waits for a fix; `current` does both.
+ * Where the phone is. It is never saved or sent anywhere. `lastKnown` takes a fix of any age and
+ * opens no dialog; `current` asks permission, and wants a recent one.
  */
 export function usePosition(way: keyof typeof WAYS, isWanted = true) {
   const { data, isFetching, refetch } = useQuery({

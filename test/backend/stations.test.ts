@@ -111,7 +111,7 @@ test('5,000 stations load, and more words than a phone can keep do not', async (
       address,
     }));
   const wordy = await officeImport(backend, 'stations', rows('સરનામું '.repeat(30)));
-  expect(wordy.stderr).toContain('2 MB');
-  await officeImport(backend, 'stations', rows('સરનામું '.repeat(10)));
+  expect(wordy.stderr).toContain('1.5 MB');
+  await officeImport(backend, 'stations', rows('સરનામું '.repeat(6)));
   expect(await listedIds()).toHaveLength(5002);
 });

@@ -1,7 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
 import type { Station } from '../contracts/cng';
-import { boxAround, inPairs, positionOf, rulerFor, type Line, type Position } from './line';
+import { boxAround, inPairs, lengthOf, positionOf, type Line } from './line';
 import type { Point } from './point';
 
 export const CORRIDOR_KM = 2;
@@ -13,26 +13,49 @@ export interface Passing<Place> {
   offKm: number;
 }
 
-const SEGMENTS_IN_A_BOX = 16;
+const MOST_POINTS_ON_ONE_RULER = 32;
+const A_METRE = 0.001;
 /** A route that is near a place again after this far has come back to it. */
 const SECOND_PASS_KM = 10;
 
-/** The line's segments in boxes, so that most places are ruled out without being measured. */
-function boxedSegments(line: Line, marginKm: number) {
+// A degree is shortest on the side nearer the pole, and only a little shorter within one state.
+const BOX_ALLOWANCE = 1.25;
+
+/** Plain comparisons, since a phone runs this over every station with no compiler to help. */
+function placesAround<Place extends Point>(line: Line, places: readonly Place[], reachKm: number) {
+  const [west, south, east, north] = boxAround(line, reachKm * BOX_ALLOWANCE);
+  return places.filter(
+    ({ lat, lng }) => lng >= west && lng <= east && lat >= south && lat <= north,
+  );
+}
+
+/** Every time that a segment comes within reach of a place, from the line's start to its end. */
+function approachesAlong<Place extends Point>(
+  line: Line,
+  places: readonly Place[],
+  reachKm: number,
+) {
+  const approaches: Passing<Place>[] = [];
   let startKm = 0;
-  const segments = inPairs(line).map((ends) => {
-    const km = rulerFor(boxAround(ends)).distance(...ends);
-    const segment = { ends, startKm, km };
+
+  // Each half of the line rules out about half of the places, so few are ever measured.
+  function visit(part: Line, candidates: readonly Place[]) {
+    const near = placesAround(part, candidates, reachKm);
+    if (part.length > (near.length > 0 ? 2 : MOST_POINTS_ON_ONE_RULER)) {
+      const middle = part.length >> 1;
+      visit(part.slice(0, middle + 1), near);
+      visit(part.slice(middle), near);
+      return;
+    }
+    const km = lengthOf(part);
+    for (const place of near) {
+      const { dist: offKm, t } = new CheapRuler(place.lat).pointOnLine(part, positionOf(place));
+      if (offKm <= reachKm) approaches.push({ place, alongKm: startKm + km * t, offKm });
+    }
     startKm += km;
-    return segment;
-  });
-  return Array.from({ length: Math.ceil(segments.length / SEGMENTS_IN_A_BOX) }, (_, index) => {
-    const [first, last] = [index * SEGMENTS_IN_A_BOX, (index + 1) * SEGMENTS_IN_A_BOX];
-    return {
-      box: boxAround(line.slice(first, last + 1), marginKm),
-      segments: segments.slice(first, last),
-    };
-  });
+  }
+  visit(line, places);
+  return approaches;
 }
 
 /** The places within reach of a line, in the order that they are passed, twice if they are twice. */
@@ -41,34 +64,16 @@ export function placesAlong<Place extends Point>(
   places: readonly Place[],
   reachKm = CORRIDOR_KM,
 ): Passing<Place>[] {
-  // A box is measured at its middle, and a degree is a little shorter at its northern edge.
-  const marginKm = reachKm * 1.25;
-  const whole = boxAround(line, marginKm);
-  const boxes = boxedSegments(line, marginKm);
-  const rough = rulerFor(whole);
-
-  function passingsOf(place: Place, position: Position) {
-    const ruler = new CheapRuler(place.lat);
-    const passings: Passing<Place>[] = [];
-    for (const { box, segments } of boxes) {
-      if (!rough.insideBBox(position, box)) continue;
-      for (const { ends, startKm, km } of segments) {
-        const offKm = ruler.pointToSegmentDistance(position, ends[0], ends[1]);
-        if (offKm > reachKm) continue;
-        const alongKm = startKm + km * ruler.pointOnLine(ends, position).t;
-        const last = passings.at(-1);
-        if (!last || alongKm - last.alongKm > SECOND_PASS_KM)
-          passings.push({ place, alongKm, offKm });
-        else if (offKm < last.offKm) Object.assign(last, { alongKm, offKm });
-      }
-    }
-    return passings;
+  const passings: Passing<Place>[] = [];
+  const latest = new Map<Place, Passing<Place>>();
+  for (const approach of approachesAlong(line, places, reachKm)) {
+    const last = latest.get(approach.place);
+    if (!last || approach.alongKm - last.alongKm > SECOND_PASS_KM) {
+      passings.push(approach);
+      latest.set(approach.place, approach);
+    } else if (approach.offKm < last.offKm - A_METRE) Object.assign(last, approach);
   }
-
-  return places
-    .filter((place) => rough.insideBBox(positionOf(place), whole))
-    .flatMap((place) => passingsOf(place, positionOf(place)))
-    .sort((a, b) => a.alongKm - b.alongKm || a.offKm - b.offKm);
+  return passings.sort((a, b) => a.alongKm - b.alongKm || a.offKm - b.offKm);
 }
 
 /** The longest stretch without an open station. With no `after` or `before`, it reaches an end. */

@@ -7,6 +7,7 @@ import {
   boxAround,
   decodeLine,
   inPairs,
+  lengthOf,
   rulerFor,
   type Box,
   type Line,
@@ -52,8 +53,6 @@ const START = -1;
 const END = -2;
 
 const overlap = (a: Box, b: Box) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
-
-const lengthOf = (line: Line, box = boxAround(line)) => rulerFor(box).lineDistance(line);
 
 const partOf = (road: Road, line: Line): Stretch => ({ ...road, line, km: lengthOf(line) });
 

@@ -5,8 +5,8 @@ import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react
 
 import { Frame, type FrameProps } from '@/components/shell/Frame';
 import { useScrollingBody } from '@/components/shell/Screen';
-import { IconButton } from '@/components/ui/Button';
-import { Inline, Stack } from '@/components/ui/Layout';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
 import type { Listing } from '@/hooks/cng/listing';
@@ -85,16 +85,7 @@ export function StationBrowser({ view, tabs, listing, children, ...frame }: Prop
   return (
     <Frame {...frame} footer={picked && <PickedStation station={picked} onClose={unpick} />}>
       <Stack gap="sm" style={styles.top}>
-        <Inline gap="sm">
-          <Stack fills>{tabs}</Stack>
-          {canMap && (
-            <IconButton
-              icon={hasMap ? 'chevron-up' : 'map-outline'}
-              label={t(hasMap ? 'cng.map.hide' : 'cng.map.show')}
-              onPress={() => setMap(hasMap ? 'hidden' : 'shown')}
-            />
-          )}
-        </Inline>
+        {tabs}
         {hasMap && (
           <View style={isTyping && styles.folded}>
             <StationMap
@@ -106,6 +97,13 @@ export function StationBrowser({ view, tabs, listing, children, ...frame }: Prop
               onOpenCluster={(stations) => closeIn(stations, CLUSTER_MARGIN_KM)}
               onFail={() => setMap('failed')}
             />
+            <View style={styles.corner}>
+              <IconButton
+                icon="chevron-up"
+                label={t('cng.map.hide')}
+                onPress={() => setMap('hidden')}
+              />
+            </View>
           </View>
         )}
       </Stack>
@@ -127,6 +125,14 @@ export function StationBrowser({ view, tabs, listing, children, ...frame }: Prop
         ListHeaderComponent={
           <Stack gap="sm" style={styles.spaced}>
             {map === 'failed' && <Notice tone="grey" body={t('cng.map.failed')} />}
+            {canMap && !hasMap && (
+              <Button
+                kind="tonal"
+                icon="map-outline"
+                label={t('cng.map.show')}
+                onPress={() => setMap('shown')}
+              />
+            )}
             {children}
           </Stack>
         }
@@ -137,6 +143,7 @@ export function StationBrowser({ view, tabs, listing, children, ...frame }: Prop
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  corner: { position: 'absolute', top: space.xs, right: space.xs },
   folded: { height: 0, overflow: 'hidden' },
   // The list measures its rows, and would not count a gap between them.
   rows: { gap: 0 },

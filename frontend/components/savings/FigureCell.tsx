@@ -13,7 +13,7 @@ import { colours } from '@/constants/colours';
 import { radius, space, TARGET } from '@/constants/layout';
 import { useWords } from '@/hooks/use-words';
 
-const WIDTHS = { label: 104, number: 88 };
+const WIDTHS = { label: 104, number: 80 };
 
 interface Props {
   figure: Figure;

@@ -1,5 +1,6 @@
 import type { Station } from '@neeljyot/domain/contracts/cng';
 import { positionOf, type Box, type Position } from '@neeljyot/domain/geo/line';
+import { useMemo } from 'react';
 import Supercluster from 'supercluster';
 
 import type { Entry } from './listing';
@@ -13,10 +14,10 @@ export interface Cluster {
 }
 
 const TILE_SIZE = 256;
-// Beyond the last zoom, a street's width, every station stands alone.
-const OPTIONS = { extent: TILE_SIZE, radius: 32, minZoom: 3, maxZoom: 15 };
+// Beyond the last zoom, a few streets wide, every station stands alone.
+const OPTIONS = { extent: TILE_SIZE, radius: 32, minZoom: 4, maxZoom: 14 };
 
-function useIndex(entries: Entry[]) {
+function indexOf(entries: Entry[]) {
   const stations = [...new Set(entries.map(({ place }) => place))];
   return new Supercluster<Station, object>(OPTIONS).load(
     stations.map((station) => ({
@@ -29,7 +30,8 @@ function useIndex(entries: Entry[]) {
 
 /** A few dozen at most, however many stations there are. `width` is the view's, in points. */
 export function useClusters(entries: Entry[], view: Box, width: number): Cluster[] {
-  const index = useIndex(entries);
+  // The compiler cannot tell that a search leaves the index alone, and would rebuild it on every move.
+  const index = useMemo(() => indexOf(entries), [entries]);
   const zoom = Math.log2((360 * width) / TILE_SIZE / (view[2] - view[0]));
   return index.getClusters(view, Math.floor(zoom)).map(({ geometry, properties }) => {
     const at = geometry.coordinates as Position;

@@ -3,7 +3,7 @@ import { longestGap, placesAlong } from '@neeljyot/domain/geo/corridor';
 import { RoadGraph } from '@neeljyot/domain/geo/road-graph';
 import { tellingTowns } from '@neeljyot/domain/geo/route-towns';
 import { routesThrough, type Route, type RouteKind } from '@neeljyot/domain/geo/routes';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { NOTHING_LISTED, type Landmark, type Listing } from './listing';
 import { useLandmarks, usePlaces } from './use-places';
@@ -28,7 +28,7 @@ function useRoutes(stops: Landmark[] | null, isShown: boolean) {
   };
 }
 
-function useJourneys(stations: Station[], routes: Route[] | null, stops: Landmark[] | null) {
+function journeysOn(stations: Station[], routes: Route[] | null, stops: Landmark[] | null) {
   if (!routes || !stops) return [];
   const towns = tellingTowns(routes);
   return routes.map((route, index) => {
@@ -39,14 +39,18 @@ function useJourneys(stations: Station[], routes: Route[] | null, stops: Landmar
 }
 
 /** A route, with what lies along it. */
-export type Journey = ReturnType<typeof useJourneys>[number];
+export type Journey = ReturnType<typeof journeysOn>[number];
 
 export function useEnroute(stations: Station[], isShown: boolean) {
   const { from, via, to } = usePlaces();
   const goesNowhere = from !== '' && [...via, to].every((stop) => stop === from);
   const { landmarks, locating } = useLandmarks([from, ...via, to], isShown && !goesNowhere);
   const { routes, isLoading, attribution } = useRoutes(landmarks, isShown);
-  const journeys = useJourneys(stations, routes, landmarks);
+  // Said outright, or the compiler would work them out again with each choice among them.
+  const journeys = useMemo(
+    () => journeysOn(stations, routes, landmarks),
+    [stations, routes, landmarks],
+  );
 
   const [wanted, choose] = useState<RouteKind>('main');
   const chosen = journeys.find(({ kind }) => kind === wanted) ?? journeys[0];

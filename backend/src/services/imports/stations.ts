@@ -14,13 +14,13 @@ const NO_IDS = `
   select min(line), 'id', 'no row has an id. Is the column headed "id"?'
   from staged having bool_and(id like '${BY_POSITION}%')`;
 
-// Android keeps 2 MB in a row. A station takes its words, and 100 bytes besides.
+// The app saves no answer above 1.5 MB. A station takes its words, and 100 bytes besides.
 const TOO_MANY_FOR_A_PHONE = `
   select min(line), null,
-    'the stations would take more than the 2 MB that a phone can keep. Shorten the addresses'
+    'the stations would take more than the 1.5 MB that a phone can keep. Shorten the addresses'
   from staged given full join stations known using (id) where known.withdrawn_at is null
   having sum(100 + octet_length(concat(id, coalesce(given.name, known.name),
-    coalesce(given.address, known.address), coalesce(given.hours, known.hours)))) > 2e6`;
+    coalesce(given.address, known.address), coalesce(given.hours, known.hours)))) > 1.5e6`;
 
 const withdrawnAmong = statement<unknown[], { id: string }>(`
   select id from staged join stations using (id)

@@ -1,6 +1,7 @@
 import { formatPrice } from '@neeljyot/domain/bill-lines';
 import type { Station } from '@neeljyot/domain/contracts/cng';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { EnrouteControls } from '@/components/cng/EnrouteControls';
 import { NearbyControls } from '@/components/cng/NearbyControls';
@@ -24,14 +25,15 @@ const NO_STATIONS: Station[] = [];
 
 function Shortcuts() {
   const { t } = useWords();
+  const hasRoom = useWindowDimensions().fontScale <= 1.3;
+  const savings = {
+    icon: 'calculator-outline',
+    label: t('savings.short'),
+    onPress: () => router.navigate('/cng/savings'),
+  } as const;
   return (
     <Inline gap="sm">
-      <Button
-        kind="tonal"
-        icon="calculator-outline"
-        label={t('savings.short')}
-        onPress={() => router.navigate('/cng/savings')}
-      />
+      {hasRoom ? <Button kind="tonal" {...savings} /> : <IconButton {...savings} />}
       <IconButton
         icon="chatbox-ellipses-outline"
         label={t('complaints.mineCng')}
