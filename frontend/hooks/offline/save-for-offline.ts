@@ -19,7 +19,8 @@ import { accountScope } from '@/lib/query/api-query';
 import { saveAhead, saveIfDue, type Batch } from '@/lib/query/save-ahead';
 import { trimSavedCopies } from '@/lib/query/saved-copies';
 
-const MOST_ACCOUNTS = 20;
+/** An account takes up to about 40 requests, and the server allows a phone 600 a minute. */
+const MOST_ACCOUNTS = 10;
 const RECEIPTS_PER_ACCOUNT = 3;
 
 async function saveInformation() {

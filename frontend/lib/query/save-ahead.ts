@@ -1,4 +1,4 @@
-import { hashKey, QueryClient, type FetchQueryOptions } from '@tanstack/react-query';
+import { hashKey, QueryClient, type QueryExecuteOptions } from '@tanstack/react-query';
 
 import type { Scope } from './api-query';
 import { CACHE_PREFIX, cacheStorage } from './saved-copies';
@@ -10,13 +10,13 @@ const nextTick = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Puts a query's answer on the phone. A copy that `isFinal` is not asked for again. */
 export async function saveAhead<Data>(
-  options: FetchQueryOptions<Data>,
+  options: QueryExecuteOptions<Data>,
   isFinal: (saved: Data) => boolean = () => false,
 ): Promise<Data> {
   // A client of its own holds nothing in memory afterwards, and makes no screen's data seem fresh.
   const client = new QueryClient();
   const fetch = async () => {
-    const data = await client.fetchQuery({
+    const data = await client.query({
       ...options,
       networkMode: 'always',
       staleTime: 0,
