@@ -13,9 +13,10 @@ const referencesOf = (rows: Order[]) => rows.map(({ reference }) => reference);
  * Moves the matter in memory, so that the file's next row about it starts from there.
  * A row that is anywhere in the history is no move: an old file must not undo a newer one.
  */
-async function advance(ctx: Context, matter: KnownMatter, row: Order) {
+async function advance(ctx: Context, matter: KnownMatter, row: Order, make?: typeof makeMove) {
   if (matter.history.some((entry) => repeats(matter, row, entry))) return null;
   const move = await planMove(ctx, matter, row);
+  await make?.(ctx, matter, move);
   matter.status = move.status;
   matter.usualDate = move.date ?? matter.usualDate;
   matter.history.push(move);
@@ -52,9 +53,7 @@ export const statusesImport = tableImport({
     const rows = await batch.rows();
     await withMattersLocked(ctx, referencesOf(rows), async (tx, matters) => {
       for (const row of rows) {
-        const matter = matterFor(matters, row);
-        const move = await advance(tx, matter, row);
-        if (move) await makeMove(tx, matter, move);
+        const move = await advance(tx, matterFor(matters, row), row, makeMove);
         summary.count(move ? 'moved' : 'unchanged');
       }
     });
