@@ -1,6 +1,7 @@
 import { formatContact } from '@neeljyot/domain/contact';
 import { requestSignInCode } from '@neeljyot/domain/contracts/auth';
-import { router, useFocusEffect, useLocalSearchParams, type Href } from 'expo-router';
+import { useRoute } from '@react-navigation/native';
+import { router, useFocusEffect, type Href } from 'expo-router';
 import { useCallback } from 'react';
 
 import { CodeScreen } from '@/components/auth/CodeScreen';
@@ -18,8 +19,8 @@ const isOurPath = (path: string | undefined): path is string & Href => /^\/\w/.t
 
 export default function SignInScreen() {
   const { t } = useWords();
-  /** `next` is where the user was going when they were asked to sign in. */
-  const { next } = useLocalSearchParams<{ next?: string }>();
+  // Where the user was going. `useLocalSearchParams` would decode it twice, and break its own query.
+  const { next }: { next?: string } = useRoute().params ?? {};
   const { request, awaited, signedInAs } = useSignIn();
   const { control, submit, refuseAt } = useCheckedForm(requestSignInCode.body, {
     mobileOrEmail: '',
