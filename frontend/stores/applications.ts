@@ -24,6 +24,9 @@ const allBut = ({ refNo, mobile }: TrackedBy) =>
       ({ application }) => application.refNo !== refNo || application.mobile !== mobile,
     );
 
+export const isRemembered = (application: TrackedBy) =>
+  allBut(application).length < useApplications.getState().known.length;
+
 const madeAt = ({ application }: KnownApplication) => Date.parse(application.createdAt);
 
 export function rememberApplication(application: Connection): void {

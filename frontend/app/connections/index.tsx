@@ -5,6 +5,7 @@ import { HowItGoes } from '@/components/connections/HowItGoes';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
+import { Message } from '@/components/ui/Message';
 import { LinkRow } from '@/components/ui/Row';
 import { useWords } from '@/hooks/use-words';
 import { useApplications } from '@/stores/applications';
@@ -15,7 +16,6 @@ export default function ConnectionsScreen() {
   return (
     <Screen
       title={t('connections.title')}
-      subtitle={t('connections.subtitle')}
       isRefreshable
       footer={
         <Button
@@ -27,6 +27,13 @@ export default function ConnectionsScreen() {
       {applications.map((known) => (
         <ApplicationCard key={known.application.refNo} known={known} />
       ))}
+      {applications.length === 0 && (
+        <Message
+          icon="flame-outline"
+          title={t('connections.offer')}
+          body={t('connections.offerBody')}
+        />
+      )}
       <HowItGoes />
       <RowsCard>
         <LinkRow

@@ -1,11 +1,9 @@
 import { inFives } from '@neeljyot/domain/contact';
-import type { Connection } from '@neeljyot/domain/contracts/connections';
 
 import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import type { Details } from '@/hooks/connections/use-application-form';
 import { useWords } from '@/hooks/use-words';
-
-type Details = Pick<Connection, 'name' | 'mobile' | 'address' | 'pincode' | 'segment'>;
 
 export function ApplicationFacts({ details }: { details: Details }) {
   const { t } = useWords();

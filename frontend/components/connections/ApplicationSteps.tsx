@@ -7,12 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { SelectField } from '@/components/ui/SelectField';
-import { useApplicationDraft } from '@/hooks/connections/use-application-form';
+import { useApplicationDraft, type Details } from '@/hooks/connections/use-application-form';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useWords } from '@/hooks/use-words';
 
 interface Props extends HeaderProps {
-  onDone: () => void;
+  onDone: (clean: Partial<Details>) => void;
 }
 
 const applicant = applyForConnection.body.pick({ name: true, mobile: true });
@@ -22,11 +22,7 @@ export function ApplicantStep({ onDone, ...header }: Props) {
   const { t } = useWords();
   const { values, change } = useApplicationDraft();
   const { form, control, submit } = useCheckedForm(applicant, values);
-  const next = () =>
-    submit((clean) => {
-      change(clean);
-      onDone();
-    });
+  const next = () => submit(onDone);
 
   return (
     <Screen {...header} footer={<Button label={t('common.continue')} onPress={next} />}>
@@ -62,11 +58,7 @@ export function PremisesStep({ onDone, ...header }: Props) {
   const { t } = useWords();
   const { values, change } = useApplicationDraft();
   const { control, submit } = useCheckedForm(premises, values);
-  const next = () =>
-    submit((clean) => {
-      change(clean);
-      onDone();
-    });
+  const next = () => submit(onDone);
 
   return (
     <Screen {...header} footer={<Button label={t('common.continue')} onPress={next} />}>

@@ -5,19 +5,23 @@ import { Screen } from '@/components/shell/Screen';
 import { SendButton } from '@/components/shell/SendButton';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
-import { Notice } from '@/components/ui/Notice';
 import { useLookUp } from '@/hooks/connections/use-tracking';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useWords } from '@/hooks/use-words';
-import { isRefusal } from '@/lib/api/errors';
 
 export function TrackForm({ refNo = '' }: { refNo?: string }) {
   const { t } = useWords();
   const lookUp = useLookUp();
-  const { form, control, submit } = useCheckedForm(trackConnection.body, { refNo, mobile: '' });
+  const { form, control, submit, refuseAt } = useCheckedForm(trackConnection.body, {
+    refNo,
+    mobile: '',
+  });
   const track = () =>
     submit((typed) =>
-      lookUp.mutate(typed, { onSuccess: (found) => router.replace(`/connections/${found.refNo}`) }),
+      lookUp.mutate(typed, {
+        onSuccess: (found) => router.replace(`/connections/${found.refNo}`),
+        onError: refuseAt('refNo'),
+      }),
     );
 
   return (
@@ -28,7 +32,6 @@ export function TrackForm({ refNo = '' }: { refNo?: string }) {
         <SendButton label={t('connections.track.send')} isBusy={lookUp.isPending} onPress={track} />
       }
     >
-      {isRefusal(lookUp.error) && <Notice tone="red" body={lookUp.error.message} />}
       <Card>
         <FormField
           control={control}
