@@ -67,6 +67,10 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }] },
   },
+  {
+    files: ['**/react-native.config.js', 'test/frontend/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 
   mayNotImport(['domain/**'], [...APP, ...SERVER, 'node:*', 'react*', 'expo*']),
   mayNotImport(['backend/**'], APP),
@@ -89,6 +93,7 @@ export default defineConfig(
     READS_CLOCK,
     READS_ENVIRONMENT,
   ),
+  mayNotWrite(['domain/src/**'], [], READS_CLOCK, READS_ENVIRONMENT, NOT_IN_HERMES),
   mayNotWrite(
     ['frontend/**/*.{ts,tsx}'],
     ['frontend/{index,app.config}.ts', 'frontend/constants/colours.ts'],

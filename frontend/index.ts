@@ -2,5 +2,6 @@ import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/create-app';
 import { phoneServices } from '@/lib/device';
+import { buildSettings } from '@/lib/device/build-settings';
 
-registerRootComponent(createApp(process.env.EXPO_PUBLIC_API_URL ?? '', phoneServices()));
+registerRootComponent(createApp(buildSettings.apiUrl, phoneServices()));
