@@ -1,18 +1,18 @@
-import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
-
 import type { CrashReporter } from '@/lib/ports/crash-reporter';
 
-export function crashlyticsReporter(): CrashReporter {
-  // Getting the instance also installs its handlers for unhandled errors and rejections.
-  // A build without Firebase's files has no app to get it from.
-  const crashlytics = getApps().length > 0 ? getCrashlytics() : null;
+import { buildSettings } from './build-settings';
+import { withoutPersonalData } from './impersonal-error';
 
-  function record(error: Error, name?: string) {
-    if (crashlytics) recordError(crashlytics, error, name);
-  }
+export function crashlyticsReporter(): CrashReporter {
+  // Firebase throws as it is imported in a build that lacks its native half.
+  const started = buildSettings.hasFirebase
+    ? import('./crashlytics').then(({ startCrashlytics }) => startCrashlytics()).catch(() => null)
+    : Promise.resolve(null);
+
+  const report = (error: Error, name?: string) =>
+    void started.then((record) => record?.(error, name)).catch(() => undefined);
   return {
-    recordError: record,
-    recordEvent: (name, cause) => record(new Error(cause), name),
+    recordError: (error) => report(withoutPersonalData(error)),
+    recordEvent: (name, cause) => report(new Error(cause), name),
   };
 }
