@@ -1,11 +1,9 @@
-import { DAY } from '@neeljyot/domain/dates';
-import { and, eq, inArray, isNotNull, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { quotas } from '../../db/schema/guards';
 import { payments } from '../../db/schema/payments';
 import { guestInvites } from '../../db/schema/people';
-import { oneTimeCodes, sessions, users } from '../../db/schema/users';
+import { sessions, users } from '../../db/schema/users';
 import { withAccountsLocked } from '../accounts/lock';
 import { withUserLocked } from '../auth/lock';
 import { eraseApplications } from '../connections/applications';
@@ -52,12 +50,7 @@ async function eraseDeletedUsers({ db }: Context) {
 
 /** The nightly job: deleted users, and whatever else names a person and has had its use. */
 export async function erasePersonalData(ctx: Context): Promise<void> {
-  const now = ctx.clock.now();
-  const yesterday = new Date(now.getTime() - DAY);
   await eraseDeletedUsers(ctx);
   await forgetEndedInvites(ctx);
   await dropAbandoned(ctx, deliveryJob.name);
-  await ctx.db.delete(sessions).where(lt(sessions.expiresAt, now));
-  await ctx.db.delete(oneTimeCodes).where(lt(oneTimeCodes.sentAt, yesterday));
-  await ctx.db.delete(quotas).where(lt(quotas.expire, yesterday.getTime()));
 }
