@@ -21,3 +21,13 @@ export function forgetPayment(id: string): void {
 export const usePaymentPage = create<{ openFor: string | null }>(() => ({ openFor: null }));
 
 export const markPageOpen = (openFor: string | null) => usePaymentPage.setState({ openFor });
+
+const shownResults = new Set<string>();
+
+/** Notes that a payment's result is in the stack of screens. Returns the way to undo that. */
+export function noteResultShown(id: string): () => void {
+  shownResults.add(id);
+  return () => shownResults.delete(id);
+}
+
+export const isResultShown = (id: string) => shownResults.has(id);

@@ -16,7 +16,7 @@ const HOME = '5001234567';
 /** Every screen in the routes folder, such as `/accounts/[customerNo]/bills/[id]`. */
 const ROUTES = readdirSync(join(import.meta.dirname, '../../frontend/app'), { recursive: true })
   .map((file) => `/${file}`.replaceAll(sep, '/'))
-  .filter((file) => file.endsWith('.tsx') && !file.endsWith('/_layout.tsx'))
+  .filter((file) => file.endsWith('.tsx') && !/_layout|\+native-intent/.test(file))
   .map((file) => file.replace(/\/\([^)]+\)|(\/index)?\.tsx$/g, '') || '/')
   .sort();
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { isSettled } from '@/lib/payment-outcome';
-import { forgetPayment } from '@/stores/open-payments';
+import { forgetPayment, noteResultShown } from '@/stores/open-payments';
 
 import { paymentQuery } from './payment-query';
 
@@ -11,5 +11,6 @@ export function usePayment(id: string) {
   const query = useQuery(paymentQuery(id));
   const hasEnded = query.data !== undefined && isSettled(query.data);
   useEffect(() => (hasEnded ? () => forgetPayment(id) : undefined), [hasEnded, id]);
+  useEffect(() => noteResultShown(id), [id]);
   return query;
 }
