@@ -22,6 +22,9 @@ export const useOverlays = create<Overlays>(() => ({
   bottomBars: 0,
 }));
 
+export const coversScreen = ({ question, isEmergencyOpen }: Overlays) =>
+  isEmergencyOpen || question !== null;
+
 export const openEmergencySheet = () => useOverlays.setState({ isEmergencyOpen: true });
 export const closeEmergencySheet = () => useOverlays.setState({ isEmergencyOpen: false });
 export const setBottomBars = (bottomBars: number) => useOverlays.setState({ bottomBars });

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -7,18 +7,13 @@ import { EMERGENCY_BUTTON_SIZE, radius, space } from '@/constants/layout';
 import { useWords } from '@/hooks/use-words';
 import { openEmergencySheet, useOverlays } from '@/stores/overlays';
 
-function open() {
-  Keyboard.dismiss();
-  openEmergencySheet();
-}
-
 export function EmergencyButton() {
   const { t } = useWords();
   const bottomBars = useOverlays((overlays) => overlays.bottomBars);
   return (
     <Touchable
       aria-label={t('emergency.title')}
-      onPress={open}
+      onPress={openEmergencySheet}
       style={[styles.button, { bottom: bottomBars + space.md }]}
     >
       <Icon name="call" size={26} colour="onBrand" />

@@ -11,6 +11,7 @@ import { Message } from '@/components/ui/Message';
 import { Pill } from '@/components/ui/Pill';
 import { LinkRow, Row } from '@/components/ui/Row';
 import { BILL_LOOKS } from '@/constants/looks';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useWords } from '@/hooks/use-words';
 import { mayNeedHelp, OUTCOMES, type Outcome } from '@/lib/payment-outcome';
 
@@ -75,6 +76,8 @@ export function PaymentResult({ payment, outcome }: { payment: Payment; outcome:
   const { t } = useWords();
   const { icon, tone } = OUTCOMES[outcome];
   const { outstanding, feeFor } = payment;
+  const title = t(`payments.outcome.${outcome}.title`);
+  useAnnouncement(title);
 
   let body = t(`payments.outcome.${outcome}.body`);
   if (outcome === 'success' && feeFor) body = t('payments.feePaid');
@@ -89,7 +92,7 @@ export function PaymentResult({ payment, outcome }: { payment: Payment; outcome:
       <Message
         icon={icon}
         tone={tone}
-        title={t(`payments.outcome.${outcome}.title`)}
+        title={title}
         figure={formatMoney(payment.amount)}
         body={body}
       />

@@ -7,16 +7,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { EmergencySheet } from '@/components/emergency/EmergencySheet';
 import { colours } from '@/constants/colours';
-import { useOverlays } from '@/stores/overlays';
+import { coversScreen, useOverlays } from '@/stores/overlays';
 
 import { Dialog } from './Dialog';
 import { Toasts } from './Toasts';
 
 /** What floats over every screen, lowest first. It is outside the router, so it outlives a crash. */
 export function AppShell({ children }: { children: ReactNode }) {
-  const isCovered = useOverlays(
-    ({ question, isEmergencyOpen }) => isEmergencyOpen || question !== null,
-  );
+  const isCovered = useOverlays(coversScreen);
   return (
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
@@ -15,19 +16,22 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => crashReporter.recordError(error), [crashReporter, error]);
 
   return (
-    <ScrollView role="main" contentContainerStyle={styles.centre}>
-      <Message
-        icon="construct-outline"
-        tone="orange"
-        title={t('common.crashed')}
-        body={t('common.crashedBody')}
-      >
-        <Button label={t('common.retry')} onPress={() => void retry()} />
-      </Message>
-    </ScrollView>
+    <SafeAreaView style={styles.fill}>
+      <ScrollView role="main" contentContainerStyle={styles.centre}>
+        <Message
+          icon="construct-outline"
+          tone="orange"
+          title={t('common.crashed')}
+          body={t('common.crashedBody')}
+        >
+          <Button label={t('common.retry')} onPress={() => void retry()} />
+        </Message>
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   centre: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
 });

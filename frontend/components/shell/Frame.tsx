@@ -28,7 +28,8 @@ export function Frame({ title, footer, children, ...header }: FrameProps) {
   useFocusEffect(useCallback(() => setBottomBars(bottomBars), [bottomBars]));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // The keyboard covers the home bar, so the room kept for that is given back.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.page}>
       <View
         role="main"
         style={[styles.column, { paddingTop: insets.top, paddingBottom: footer ? 0 : homeBar }]}

@@ -5,12 +5,15 @@ import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colours } from '@/constants/colours';
 import { space } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useWords } from '@/hooks/use-words';
 import { useIsOffline } from '@/stores/connection';
 
 export function OfflineBanner() {
   const { t } = useWords();
-  if (!useIsOffline()) return null;
+  const isOffline = useIsOffline();
+  useAnnouncement(isOffline ? t('common.offline') : undefined);
+  if (!isOffline) return null;
   return (
     <Inline accessible role="alert" aria-live="polite" gap="sm" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={20} colour="onBrand" />

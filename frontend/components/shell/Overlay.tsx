@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Dimensions, Keyboard, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,12 +20,20 @@ interface Props {
 export function Overlay({ label, isOpen, onClose, shape, children }: Props) {
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 1 : 160;
+  // The library measures the window, which on Android can stop short of the system's bars.
+  const { height } = Dimensions.get('screen');
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isOpen) return null;
   return (
-    <View style={StyleSheet.absoluteFill}>
+    // A phone would flatten this view, and the library's zIndex would then cover the toasts.
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
       <Modal
         isVisible
         coverScreen={false}
+        deviceHeight={height}
         onBackdropPress={onClose}
         onBackButtonPress={onClose}
         backdropColor={colours.text}

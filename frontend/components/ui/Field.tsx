@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { colours } from '@/constants/colours';
 import { radius } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Icon } from './Icon';
 import { Inline, Stack } from './Layout';
@@ -15,6 +16,7 @@ export interface FieldWords {
 }
 
 export function FieldError({ error }: { error: string }) {
+  useAnnouncement(error);
   return (
     <Inline gap="xs" accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={20} colour="danger" />

@@ -43,6 +43,8 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colours.secondary}
           maxFontSizeMultiplier={largestScaleFor(variant)}
+          // iOS brings a long field out from under the keyboard only if the page does its scrolling.
+          scrollEnabled={!input.multiline}
           {...input}
           onFocus={(event) => {
             setFocused(true);

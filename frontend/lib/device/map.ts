@@ -1,7 +1,6 @@
-import Constants from 'expo-constants';
 import { lazy } from 'react';
 
+import { buildSettings } from './build-settings';
+
 /** Without a key, Google's map ends the whole app on Android as soon as it is drawn. */
-export const configuredMap = Constants.expoConfig?.extra?.hasMapKey
-  ? lazy(() => import('./google-map'))
-  : null;
+export const configuredMap = buildSettings.hasMapKey ? lazy(() => import('./google-map')) : null;
