@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import { FLAME_PATH } from '@neeljyot/domain/brand';
 import { dateFormats } from '@neeljyot/domain/date-format';
@@ -65,7 +66,7 @@ function letterhead({ language, title, subtitle }: Paper): Block {
 }
 
 /** Fills pages from the top. A block is never split; a table breaks between its rows. */
-function flow(pen: Pen, paper: Paper): void {
+async function flow(pen: Pen, paper: Paper): Promise<void> {
   const top = letterhead(paper)(pen, WIDTH);
   let y = 0;
   const place = ({ draw, height }: ReturnType<Block>) => {
@@ -83,27 +84,33 @@ function flow(pen: Pen, paper: Paper): void {
   for (const section of paper.sections.filter((each) => each !== false)) {
     const isTable = 'rows' in section;
     const head = (isTable ? section.head : stack([]))(pen, WIDTH);
-    (isTable ? section.rows : [section]).forEach((block, index) => {
+    for (const [index, block] of (isTable ? section.rows : [section]).entries()) {
       const row = block(pen, WIDTH);
       const overflows = y + (index === 0 ? head.height : 0) + row.height > FOOTER_TOP - GAP / 2;
       if (overflows) turnPage();
       if (overflows || index === 0) place(head);
       place(row);
-    });
+      if (overflows) await letOthersRun();
+    }
     y += GAP;
   }
 }
 
-function addFooters(pen: Pen, note: string): void {
+async function addFooters(pen: Pen, note: string): Promise<void> {
   const { count } = pen.pdf.bufferedPageRange();
   for (let page = 0; page < count; page++) {
     pen.pdf.switchToPage(page);
     const words = [text(note, SMALL), text(`${page + 1} / ${count}`, { ...SMALL, align: 'right' })];
     stack([rule, columns(words, { shares: [8, 1] })], 6)(pen, WIDTH).draw(MARGIN, FOOTER_TOP);
+    await letOthersRun();
   }
 }
 
-export function renderPdf(paper: Paper, now: Date, typeface = brandTypeface): Promise<Buffer> {
+export async function renderPdf(
+  paper: Paper,
+  now: Date,
+  typeface = brandTypeface,
+): Promise<Buffer> {
   const { language, title, subtitle } = paper;
   const pdf = new PDFDocument({
     size: [PAGE.width, PAGE.height],
@@ -118,8 +125,8 @@ export function renderPdf(paper: Paper, now: Date, typeface = brandTypeface): Pr
     font: '',
   });
   const pen = { pdf, typeface };
-  flow(pen, paper);
-  addFooters(pen, smallPrint(dateFormats(language).moment(now))[language]);
+  await flow(pen, paper);
+  await addFooters(pen, smallPrint(dateFormats(language).moment(now))[language]);
   pdf.end();
   return buffer(pdf);
 }
