@@ -2,17 +2,14 @@ import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import { HOUR, SECOND } from '@neeljyot/domain/dates';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from './context';
 import { ROUTERS } from './routers';
 import { answerError, answerErrors, answerUnparsed } from './routers/support/errors';
 import { mounter } from './routers/support/mount';
 import { addSecurityHeaders, requireTls } from './routers/support/security';
+import { compileSerializer } from './routers/support/serializer';
 import { limitRate, logAccess, shedLoad } from './routers/support/traffic';
 import { httpSettings, type HttpSettings } from './settings';
 
@@ -41,7 +38,7 @@ export async function buildServer(
     clientErrorHandler: answerUnparsed,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   answerErrors(app);
 
   // Whatever adds headers comes before whatever can refuse, so that refusals carry them too.
