@@ -11,7 +11,14 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export const databaseOn = (client: Db['$client']): Db => drizzle({ client, casing: 'snake_case' });
+// Each instance works out its tables' column names afresh, which is too slow for every transaction.
+const databases = new WeakMap<Db['$client'], Db>();
+
+export function databaseOn(client: Db['$client']): Db {
+  const db = databases.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  databases.set(client, db);
+  return db;
+}
 
 const timeLimits = (longestQuery: number): pg.PoolConfig => ({
   statement_timeout: longestQuery,
@@ -21,12 +28,16 @@ const timeLimits = (longestQuery: number): pg.PoolConfig => ({
   idle_in_transaction_session_timeout: 30 * SECOND,
 });
 
+// On large tables PostgreSQL would spend a second compiling a query that then runs in no time.
+const turnOffJit = (client: pg.ClientBase): unknown => client.query('set jit = off');
+
 export function connect(url: string, connections = 10, longestQuery?: number) {
   const pool = new pg.Pool({
     connectionString: url,
     max: connections,
     connectionTimeoutMillis: 8 * SECOND,
     types,
+    onConnect: turnOffJit,
     ...(longestQuery && timeLimits(longestQuery)),
   });
   // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.

@@ -16,18 +16,19 @@ export function statement<Values extends unknown[], Row extends QueryResultRow =
     (await db.$client.query<Row, unknown[]>({ name, text, values })).rows;
 }
 
+const FEW_KEYS = 20;
+
 /**
- * A statement over `= any($1)` that serves one key as well as a batch. PostgreSQL plans an array
- * of one anew on every call, which costs more than running it, so one key gets a plain `= $1`.
+ * A statement over `= any($1::type[])` that serves one key as well as a whole import. PostgreSQL
+ * plans a short array anew on every call, which costs more than running it. So a few keys go in a
+ * subquery, which hides how many they are.
  */
 export function batchStatement<
   Values extends [keys: readonly string[], ...unknown[]],
   Row extends QueryResultRow = never,
 >(text: string) {
   const forMany = statement<Values, Row>(text);
-  const forOne = statement<unknown[], Row>(text.replaceAll('any($1)', '$1'));
-  return (ctx: { db: Db }, ...values: Values) => {
-    const [keys, ...others] = values;
-    return keys.length === 1 ? forOne(ctx, ...keys, ...others) : forMany(ctx, ...values);
-  };
+  const forFew = statement<Values, Row>(text.replaceAll(/\$1(::\w+\[])/g, '(select $&)$1'));
+  return (ctx: { db: Db }, ...values: Values) =>
+    (values[0].length <= FEW_KEYS ? forFew : forMany)(ctx, ...values);
 }

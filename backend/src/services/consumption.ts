@@ -6,7 +6,7 @@ import { sum } from '@neeljyot/domain/numbers';
 import type { ChargeLine } from '@neeljyot/domain/rates';
 
 import { today, type Context } from '../context';
-import { statement } from '../db/statement';
+import { gatheredRead } from '../db/gather';
 import { BILL_IS_VISIBLE, OLDEST_BILL_FIRST } from './accounts/sql';
 import { lineReader, TARIFF, type Tariff } from './bills/lines';
 
@@ -22,7 +22,9 @@ interface Billing {
 }
 
 // No cycle starts before its own January, so this has every bill of the period that holds the day.
-const billingSince = statement<[customerNo: string, day: IsoDate], Billing>(`
+const billingSince = gatheredRead<[customerNo: string, day: IsoDate], Billing>(
+  ['text', 'date'],
+  `
   select a.cycle_months as "cycleMonths", ${TARIFF} as tariff, coalesce((
     select json_agg(bill) from (
       select b.id, b.bill_no as "billNo", b.period_from as "periodFrom", b.period_to as "periodTo",
@@ -33,7 +35,8 @@ const billingSince = statement<[customerNo: string, day: IsoDate], Billing>(`
       order by b.period_to, ${OLDEST_BILL_FIRST}
     ) bill
   ), '[]') as bills
-  from accounts a where a.customer_no = $1`);
+  from accounts a where a.customer_no = $1`,
+);
 
 const totalOf = (lines: ChargeLine[]) => sum(lines.map(({ amount }) => amount));
 
@@ -58,9 +61,8 @@ export async function consumptionOf(ctx: Context, customerNo: string): Promise<B
   if (!billing) return [];
 
   const linesOf = lineReader(billing.tariff);
-  const bills = billing.bills.map((bill) => ({
-    ...bill,
-    ...chargesByKind(linesOf(bill), bill.scm),
-  }));
+  const bills = billing.bills.map((bill) =>
+    Object.assign(bill, chargesByKind(linesOf(bill), bill.scm)),
+  );
   return billedPeriods(bills, billing.cycleMonths).filter(({ periodTo }) => periodTo >= since);
 }

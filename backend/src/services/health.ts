@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 import type { Context } from '../context';
+import { passengersOn } from '../db/gather';
 import { statement } from '../db/statement';
 import { Refusal } from './refusal';
 
@@ -27,8 +28,8 @@ export async function checkHealth(ctx: Context): Promise<void> {
 }
 
 /** Requests queue for a connection whether it is the database or this process that is behind. */
-export function isOverloaded({ db: { $client: pool } }: Context): boolean {
-  return (
-    pool instanceof pg.Pool && pool.waitingCount >= MOST_WAITING_PER_CONNECTION * pool.options.max
-  );
+export function isOverloaded({ db }: Context): boolean {
+  const pool = db.$client;
+  if (!(pool instanceof pg.Pool)) return false;
+  return pool.waitingCount + passengersOn(db) >= MOST_WAITING_PER_CONNECTION * pool.options.max;
 }

@@ -5,19 +5,20 @@ import { statement } from '../db/statement';
 export interface Job<Payload> {
   name: string;
   /** Call it inside the transaction that causes the job, so that both happen or neither. */
-  enqueue(ctx: Context, payload: Payload): Promise<void>;
+  enqueue(ctx: Context, ...payloads: Payload[]): Promise<void>;
 }
 
-const addJob = statement<[name: string, payload: string, attempts: number]>(
-  'select 1 from graphile_worker.add_job($1, $2::json, max_attempts => $3)',
-);
+const addJobs = statement<[specs: string]>(`
+  select from graphile_worker.add_jobs(array(
+    select json_populate_recordset(null::graphile_worker.job_spec, $1)))`);
 
 /** A job that throws is tried again after ever longer waits: 12 attempts span about a day. */
 export function defineJob<Payload>(name: string, attempts = 12): Job<Payload> {
   return {
     name,
-    async enqueue(ctx, payload) {
-      await addJob(ctx, name, JSON.stringify(payload), attempts);
+    async enqueue(ctx, ...payloads) {
+      const spec = (payload: Payload) => ({ identifier: name, payload, max_attempts: attempts });
+      await addJobs(ctx, JSON.stringify(payloads.map(spec)));
     },
   };
 }

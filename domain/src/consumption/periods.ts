@@ -48,10 +48,12 @@ export function daysCovered(bills: readonly Period[]) {
 }
 
 function summarise(period: Period, bills: ChartedBill[]): BilledPeriod {
-  const covered = daysCovered(bills);
-  const straddles = covered.billedFrom < period.periodFrom || covered.billedTo > period.periodTo;
-  const isPartial = covered.days < daysIn(period) - (straddles ? LEEWAY_DAYS : 0);
-  return { ...period, ...totalUsage(bills), ...covered, isPartial, bills };
+  const { periodFrom, periodTo } = period;
+  const { scm, amount } = totalUsage(bills);
+  const { billedFrom, billedTo, days } = daysCovered(bills);
+  const straddles = billedFrom < periodFrom || billedTo > periodTo;
+  const isPartial = days < daysIn(period) - (straddles ? LEEWAY_DAYS : 0);
+  return { periodFrom, periodTo, scm, amount, billedFrom, billedTo, days, isPartial, bills };
 }
 
 /** The periods that have a bill, oldest first. Every bill is in exactly one of them. */

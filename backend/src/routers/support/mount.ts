@@ -70,7 +70,7 @@ export function mounter(app: FastifyInstance, ctx: ServerContext) {
           };
           return createOnce(ctx, intent, create);
         };
-        const call = { ...caller, params, query, body, language, once, request, reply };
+        const call = { params, query, body, language, once, request, reply, ...caller };
         return handle(call as unknown as Call<C>);
       },
     });

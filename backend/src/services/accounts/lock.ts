@@ -6,7 +6,8 @@ import { notFound } from '../refusal';
 // FOR UPDATE would deadlock with the key locks that inserts into child tables take.
 // One order for everyone stops two batches from deadlocking each other.
 const lock = batchStatement<[customerNos: readonly string[]]>(`
-  select 1 from accounts where customer_no = any($1) order by customer_no for no key update`);
+  select 1 from accounts where customer_no = any($1::text[])
+  order by customer_no for no key update`);
 
 /**
  * Every change to an account's money, bills or people runs here, one at a time across all servers.

@@ -1,6 +1,6 @@
 import type { Account } from '@neeljyot/domain/contracts/accounts';
 
-import { statement } from '../../db/statement';
+import { gatheredRead } from '../../db/gather';
 import { BILL_IS_VISIBLE, LAST_READING, OLDEST_BILL_FIRST } from './sql';
 
 const BILL_AT_A_GLANCE = `json_build_object(
@@ -11,7 +11,9 @@ const LIVE_BILLS = `
   from bills b where b.customer_no = a.customer_no and b.voided_at is null and ${BILL_IS_VISIBLE}`;
 
 /** Everything that Home and the Dashboard's dues need. It runs at every launch, so it is one query. */
-export const accountsOf = statement<[userId: string], Account>(`
+export const accountsOf = gatheredRead<[userId: string], Account>(
+  ['uuid'],
+  `
   select
     a.customer_no as "customerNo", l.role, a.segment, a.name, a.address,
     a.area_code as "areaCode", a.cycle_months as "cycleMonths", a.outstanding,
@@ -33,4 +35,5 @@ export const accountsOf = statement<[userId: string], Account>(`
     ${LIVE_BILLS} and b.paid < b.total
   ) unpaid
   where l.user_id = $1
-  order by l.created_at, l.customer_no`);
+  order by l.created_at, l.customer_no`,
+);

@@ -6,8 +6,8 @@ import type { Role } from '@neeljyot/domain/vocabulary';
 import { and, eq, ne } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { gatheredRead } from '../../db/gather';
 import { sessions } from '../../db/schema/users';
-import { statement } from '../../db/statement';
 import { badSession } from './words';
 
 // A household opens the app six times a year, and should not have to sign in each time.
@@ -32,15 +32,18 @@ export async function closeOtherSessions({ db }: Context, userId: string, keptTo
     .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, hashToken(keptToken))));
 }
 
-const selectCaller = statement<
+const selectCaller = gatheredRead<
   [tokenHash: string, now: Date, customerNo: string | null],
   User & { role: Role | null }
->(`
+>(
+  ['text', 'timestamptz', 'text'],
+  `
   select u.id, u.mobile, u.email, u.language, l.role
   from sessions s
   join users u on u.id = s.user_id
   left join account_links l on l.user_id = u.id and l.customer_no = $3
-  where s.token_hash = $1 and s.expires_at > $2`);
+  where s.token_hash = $1 and s.expires_at > $2`,
+);
 
 /** The session's user and their role on an account, read afresh in one query. */
 export async function identify(ctx: Context, token: string, customerNo: string | null = null) {

@@ -65,7 +65,9 @@ export function lineReader({ segment, rates }: Tariff): (bill: Charged) => Charg
     const lines = bill.lines.map((line) => {
       const meaning = meaningOf(line.label);
       return {
-        ...line,
+        label: line.label,
+        amount: line.amount,
+        price: line.price,
         code: line.code ?? meaning.code,
         labelGu: line.labelGu ?? meaning.labelGu,
         labelHi: line.labelHi ?? meaning.labelHi,
@@ -74,6 +76,7 @@ export function lineReader({ segment, rates }: Tariff): (bill: Charged) => Charg
     const taxed = sum(
       lines.filter(({ code }) => code === 'gas' || code === 'fixed').map(({ amount }) => amount),
     );
-    return lines.map((line) => ({ ...line, price: line.price ?? priceOf(line, bill, taxed) }));
+    for (const line of lines) line.price ??= priceOf(line, bill, taxed);
+    return lines;
   };
 }

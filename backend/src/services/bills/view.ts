@@ -4,7 +4,7 @@ import type { IsoDate } from '@neeljyot/domain/dates';
 import { historySpan, type FinancialYear } from '@neeljyot/domain/financial-year';
 
 import { today, type Context, type ServerContext } from '../../context';
-import { statement } from '../../db/statement';
+import { gatheredRead } from '../../db/gather';
 import { BILL_IS_VISIBLE, OLDEST_BILL_FIRST } from '../accounts/sql';
 import { PAYMENT_DAY, PAYMENT_IS_VISIBLE } from '../payments/sql';
 import { notFound } from '../refusal';
@@ -22,18 +22,21 @@ const BILL = `
 
 function presenter({ publicUrl }: Serving, tariff: Tariff) {
   const linesOf = lineReader(tariff);
-  return <Row extends Stored<Bill>>(bill: Row) => ({
-    ...bill,
-    lines: linesOf(bill),
-    status: billStatus(bill),
-    pdfUrl: publicUrl + getBillPdf.path.replace(':id', bill.id),
-  });
+  // Node 20 takes several times as long to add fields to a spread copy.
+  return <Row extends Stored<Bill>>(bill: Row) =>
+    Object.assign(bill, {
+      lines: linesOf(bill),
+      status: billStatus(bill),
+      pdfUrl: publicUrl + getBillPdf.path.replace(':id', bill.id),
+    });
 }
 
-const selectHistory = statement<
+const selectHistory = gatheredRead<
   [customerNo: string, from: IsoDate, to: IsoDate],
   { tariff: Tariff; bills: Stored<Bill>[] | null }
->(`
+>(
+  ['text', 'date', 'date'],
+  `
   select ${TARIFF} as tariff, (
     select json_agg(bill) from (
       select ${BILL} from bills b
@@ -42,7 +45,8 @@ const selectHistory = statement<
       order by (${OLDEST_BILL_FIRST}) desc
     ) bill
   ) as bills
-  from accounts a where a.customer_no = $1`);
+  from accounts a where a.customer_no = $1`,
+);
 
 /** Void bills are left out. A year outside History has nothing in it. */
 export async function billHistory(
@@ -54,10 +58,12 @@ export async function billHistory(
   return found?.bills?.map(presenter(ctx, found.tariff)) ?? [];
 }
 
-const selectBill = statement<
+const selectBill = gatheredRead<
   [id: string, userId: string],
   { tariff: Tariff; bill: Stored<BillDetail> }
->(`
+>(
+  ['uuid', 'uuid'],
+  `
   select ${TARIFF} as tariff, to_json(bill) as bill
   from bills b
   join accounts a using (customer_no)
@@ -82,7 +88,8 @@ const selectBill = statement<
         where share.bill_id = b.id and ${PAYMENT_IS_VISIBLE}
       ), '[]') as payments
   ) bill
-  where b.id = $1 and ${BILL_IS_VISIBLE}`);
+  where b.id = $1 and ${BILL_IS_VISIBLE}`,
+);
 
 /** Its age is no bar: dues and receipts lead to bills that History no longer lists. */
 export async function viewBill(ctx: Serving, id: string, userId: string): Promise<BillDetail> {

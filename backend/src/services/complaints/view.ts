@@ -2,7 +2,7 @@ import type { Complaint } from '@neeljyot/domain/contracts/complaints';
 import type { Role } from '@neeljyot/domain/vocabulary';
 
 import type { Context } from '../../context';
-import { statement } from '../../db/statement';
+import { gatheredRead } from '../../db/gather';
 import { checkRole } from '../accounts/access';
 import { historySql } from '../tracking/timeline';
 
@@ -16,19 +16,23 @@ const complaintsWhere = (condition: string) => `
   from complaints c left join stations s on s.id = c.station_id
   where ${condition} order by c.created_at desc`;
 
-const selectOfDriver = statement<[userId: string], Complaint>(
+const selectOfDriver = gatheredRead<[userId: string], Complaint>(
+  ['uuid'],
   complaintsWhere(`c.by_user_id = $1 and c.kind = 'cng'`),
 );
 
 const SINCE_LAST_SALE = 'c.customer_no = a.customer_no and c.created_at >= a.records_from';
 
-const selectOfAccount = statement<
+const selectOfAccount = gatheredRead<
   [userId: string, customerNo: string],
   { role: Role; complaints: Complaint[] | null }
->(`
+>(
+  ['uuid', 'text'],
+  `
   select l.role, (select json_agg(c) from (${complaintsWhere(SINCE_LAST_SALE)}) c) as complaints
   from account_links l join accounts a using (customer_no)
-  where l.user_id = $1 and l.customer_no = $2`);
+  where l.user_id = $1 and l.customer_no = $2`,
+);
 
 /** An account's complaints, for its owner only. Without an account, the user's own about CNG. */
 export async function complaintsOf(ctx: Context, userId: string, customerNo?: string | null) {

@@ -41,7 +41,7 @@ const appendBills = batchStatement<[ids: readonly string[], now: Date], Touched>
   with source as (
     select id, 'bill' as kind, customer_no, total as amount, issued_on as effective_on,
       null::uuid as named_bill_id, created_at as received_at
-    from bills where id = any($1) and voided_at is null
+    from bills where id = any($1::uuid[]) and voided_at is null
   ), ${APPEND}, ${KEEP_AS_CREDIT} ${TOUCHED_ACCOUNTS}`);
 
 const appendPayments = batchStatement<[ids: readonly string[], now: Date], Touched>(`
@@ -50,7 +50,7 @@ const appendPayments = batchStatement<[ids: readonly string[], now: Date], Touch
       (paid_at at time zone interval '+05:30')::date as effective_on,
       (select coalesce(replaced_by, id) from bills where id = bill_id) as named_bill_id,
       paid_at as received_at
-    from payments where id = any($1) and status = 'success' and service_request_id is null
+    from payments where id = any($1::uuid[]) and status = 'success' and service_request_id is null
   ), ${APPEND}, ${KEEP_AS_CREDIT} ${TOUCHED_ACCOUNTS}`);
 
 const appendReversal = statement<

@@ -20,7 +20,7 @@ const selectPositions = batchStatement<[customerNos: string[]], Position>(`
       select json_agg(json_build_object('id', b.id, 'due', b.total - b.paid) order by ${OLDEST_BILL_FIRST})
       from bills b where b.customer_no = c.customer_no and b.voided_at is null and b.paid < b.total
     ) as "openBills"
-  from credits c where customer_no = any($1)
+  from credits c where customer_no = any($1::text[])
   group by customer_no`);
 
 const writeShares = statement<[shares: string]>(`

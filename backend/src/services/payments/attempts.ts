@@ -1,5 +1,5 @@
+import { gatheredRead } from '../../db/gather';
 import type { PaymentRow } from '../../db/schema/payments';
-import { statement } from '../../db/statement';
 
 /** An online payment, as far as starting and settling need to know it. */
 export type Attempt = { providerRef: string } & Omit<
@@ -13,10 +13,13 @@ export const ATTEMPT_COLUMNS = `
   payer_hash as "payerHash", page_url as "pageUrl", released_at as "releasedAt",
   refund, refund_started_at as "refundStartedAt"`;
 
-const attemptsWhere = (condition: string) =>
-  statement<[value: string], Attempt>(`select ${ATTEMPT_COLUMNS} from payments where ${condition}`);
+const attemptsWhere = (condition: string, type: 'text' | 'uuid' = 'text') =>
+  gatheredRead<[value: string], Attempt>(
+    [type],
+    `select ${ATTEMPT_COLUMNS} from payments where ${condition}`,
+  );
 
-export const attemptById = attemptsWhere('id = $1 and provider_ref is not null');
+export const attemptById = attemptsWhere('id = $1 and provider_ref is not null', 'uuid');
 
 export const attemptByProviderRef = attemptsWhere('provider_ref = $1');
 

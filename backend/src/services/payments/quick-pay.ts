@@ -3,7 +3,7 @@ import { HOUR } from '@neeljyot/domain/dates';
 import type { Paise } from '@neeljyot/domain/money';
 
 import type { ServerContext } from '../../context';
-import { statement } from '../../db/statement';
+import { gatheredRead } from '../../db/gather';
 import { OLDEST_BILL_FIRST } from '../accounts/sql';
 import { spendQuota, type Quota } from '../quota';
 import { noDeviceId, unknownCustomer } from './words';
@@ -12,10 +12,12 @@ const PER_DEVICE: Quota = { name: 'look_up_device', limit: 10, per: HOUR };
 /** Slows someone who rotates device ids. It is loose because a mobile network shares addresses. */
 const PER_ADDRESS: Quota = { name: 'look_up_address', limit: 1000, per: HOUR };
 
-const selectDues = statement<
+const selectDues = gatheredRead<
   [customerNo: string],
   { name: string; amountDue: Paise; billId: string | null; paymentPending: boolean }
->(`
+>(
+  ['text'],
+  `
   select a.name, greatest(a.outstanding, 0) as "amountDue",
     (
       select b.id from bills b
@@ -26,7 +28,8 @@ const selectDues = statement<
       select from payments p
       where p.customer_no = a.customer_no and p.status = 'pending' and p.service_request_id is null
     ) as "paymentPending"
-  from accounts a where a.customer_no = $1`);
+  from accounts a where a.customer_no = $1`,
+);
 
 /** All that a stranger may learn of an account. A miss counts against the limit too. */
 export async function quickPayDues(

@@ -1,11 +1,13 @@
 import { SECOND } from '@neeljyot/domain/dates';
 
 import type { ServerContext } from '../../context';
+import { gathered } from '../../db/gather';
+import { isOutage } from '../../db/outage';
 import { withAccountsLocked } from '../accounts/lock';
-import { raiseException, resolveException } from '../exceptions';
+import { raiseException } from '../exceptions';
 import { attemptById, openAttempts, type Attempt } from './attempts';
-import { recordSetback, recordSuccess } from './record';
-import { doubtAbout, isLate, judge, type Answer } from './verdict';
+import { recordSetback, recordSuccesses } from './record';
+import { doubtAbout, judge, type Answer } from './verdict';
 
 /** With the wait for a new payment page, this fits in the ten seconds that the app allows. */
 const PATIENCE = 3 * SECOND;
@@ -19,6 +21,26 @@ async function ask(ctx: ServerContext, providerRef: string, patience: number): P
     return { state: 'no_answer' };
   }
 }
+
+function book(ctx: ServerContext, attempts: readonly Attempt[]): Promise<void> {
+  const customerNos = attempts.map(({ customerNo }) => customerNo);
+  return withAccountsLocked(ctx, customerNos, (tx) => recordSuccesses(tx, attempts));
+}
+
+const bookInGroup = gathered(async (ctx: ServerContext, attempts: readonly Attempt[]) => {
+  await book(ctx, attempts);
+  return attempts.map(() => undefined);
+});
+
+/**
+ * Payments that succeed together share a transaction. If it fails, each is tried alone, so that one
+ * bad payment cannot keep out the rest.
+ */
+const bookSuccess = (ctx: ServerContext, attempt: Attempt) =>
+  bookInGroup(ctx, attempt).catch((error: unknown) => {
+    if (isOutage(error)) throw error;
+    return book(ctx, [attempt]);
+  });
 
 /**
  * The one routine that settles a payment, behind polling, webhooks and the sweep. It believes only
@@ -35,14 +57,10 @@ export async function settle(ctx: ServerContext, attempt: Attempt, patience = PA
   if (doubt) await raiseException(ctx, { ...doubt, subject, customerNo });
 
   const verdict = judge(attempt, answer, now);
-  if (verdict.status !== attempt.status || verdict.failure !== attempt.failure) {
-    await withAccountsLocked(ctx, [customerNo], async (tx) => {
-      if (verdict.status === 'success') await recordSuccess(tx, attempt);
-      else await recordSetback(tx, attempt, verdict);
-      if (attempt.status === 'pending' && isLate(attempt, now)) {
-        await resolveException(tx, { kind: 'long_pending', subject });
-      }
-    });
+  if (verdict.status === 'success') {
+    await bookSuccess(ctx, attempt);
+  } else if (verdict.status !== attempt.status || verdict.failure !== attempt.failure) {
+    await withAccountsLocked(ctx, [customerNo], (tx) => recordSetback(tx, attempt, verdict));
   }
   return answer.state !== 'no_answer';
 }

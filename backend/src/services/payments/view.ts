@@ -7,7 +7,7 @@ import type { Paise } from '@neeljyot/domain/money';
 import type { Role } from '@neeljyot/domain/vocabulary';
 
 import { today, type Context } from '../../context';
-import { statement } from '../../db/statement';
+import { gatheredRead } from '../../db/gather';
 import { checkRole } from '../accounts/access';
 import { BILL_IS_VISIBLE, OLDEST_BILL_FIRST } from '../accounts/sql';
 import { notFound } from '../refusal';
@@ -22,10 +22,12 @@ const SUMMARY = `
 
 type Share = Omit<Payment['appliedTo'][number], 'billStatus'> & { total: Paise; paid: Paise };
 
-const selectPayment = statement<
+const selectPayment = gatheredRead<
   [id: string, userId: string | null, now: Date],
   Omit<Payment, 'appliedTo'> & { role: Role | null; shares: Share[] }
->(`
+>(
+  ['uuid', 'uuid', 'timestamptz'],
+  `
   select ${SUMMARY}, p.failure, a.name as "accountName", a.outstanding, l.role,
     case when (p.by_user_id is null or p.by_user_id = $2) and ${canResumeAt('$3')}
       then p.page_url end as "redirectUrl",
@@ -42,7 +44,8 @@ const selectPayment = statement<
   join accounts a using (customer_no)
   left join account_links l
     on l.customer_no = p.customer_no and l.user_id = $2 and ${PAYMENT_IS_VISIBLE}
-  where p.id = $1`);
+  where p.id = $1`,
+);
 
 /**
  * A payment as it is stored, for a user or a visitor (null). The account's users see all of it,
@@ -66,15 +69,18 @@ export async function viewPayment(
   return { ...payment, appliedTo };
 }
 
-const selectHistory = statement<
+const selectHistory = gatheredRead<
   [customerNo: string, role: Role, from: IsoDate, to: IsoDate],
   PaymentSummary
->(`
+>(
+  ['text', 'text', 'date', 'date'],
+  `
   select ${SUMMARY} from payments p join accounts a using (customer_no)
   where p.customer_no = $1 and ${PAYMENT_IS_VISIBLE} and ${PAYMENT_DAY} between $3 and $4
     and p.status <> 'initiated' and p.failure is distinct from 'expired'
     and (p.service_request_id is null or $2 = 'owner')
-  order by coalesce(p.paid_at, p.created_at) desc, p.reference`);
+  order by coalesce(p.paid_at, p.created_at) desc, p.reference`,
+);
 
 /** Payment pages that were never used are left out. A year outside History has nothing in it. */
 export async function paymentHistory(

@@ -1,20 +1,27 @@
-import type { ContactKind } from '@neeljyot/domain/contracts/people';
 import type { Language } from '@neeljyot/domain/language';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { gatheredRead } from '../../db/gather';
 import { accounts } from '../../db/schema/accounts';
 import { contactChanges, type ContactChangeRow } from '../../db/schema/people';
 import { streamRows } from '../../db/stream';
 import { getAccount } from '../accounts/find';
 import { queueMessage } from '../messages';
+import { notFound } from '../refusal';
 import { accountContactChanged } from './words';
 
 const COLUMNS = { mobile: 'registeredMobile', email: 'email' } as const;
 
+const selectContacts = gatheredRead<[customerNo: string], { mobile: string; email: string | null }>(
+  ['text'],
+  'select registered_mobile as mobile, email from accounts where customer_no = $1',
+);
+
 export async function contactsOf(ctx: Context, customerNo: string) {
-  const { registeredMobile, email } = await getAccount(ctx, customerNo);
-  return { mobile: registeredMobile, email } satisfies Record<ContactKind, unknown>;
+  const [contacts] = await selectContacts(ctx, customerNo);
+  if (!contacts) throw notFound();
+  return contacts;
 }
 
 /** Saves and records the change, and tells the old contact. Call it under the account's lock. */

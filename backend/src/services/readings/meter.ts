@@ -4,7 +4,7 @@ import { averageUse, carriedUse, type MeterChange } from '@neeljyot/domain/meter
 import { nextSelfBillOn, type BillingState } from '@neeljyot/domain/self-bill';
 
 import { today, type Context } from '../../context';
-import { statement } from '../../db/statement';
+import { gatheredRead } from '../../db/gather';
 import {
   BILL_IS_VISIBLE,
   BILLED_READING,
@@ -26,7 +26,9 @@ interface Facts extends BillingState {
 const LIVE_BILLS = 'from bills b where b.customer_no = a.customer_no and b.voided_at is null';
 
 // A self bill that the office voided gives its period's turn back. One that was replaced does not.
-const selectFacts = statement<[customerNo: string], Facts>(`
+const selectFacts = gatheredRead<[customerNo: string], Facts>(
+  ['text'],
+  `
   select a.segment, a.cycle_months as "cycleMonths", a.seed_reading_on as "seedReadingOn",
     ${BILLED_READING} as "billedReading", ${LAST_READING} as "lastReading",
     (select max(period_to) ${LIVE_BILLS}) as "billedTo",
@@ -48,7 +50,8 @@ const selectFacts = statement<[customerNo: string], Facts>(`
       and (voided_at is null or replaced_by is not null)
     order by period_to desc limit 1
   ) own on true
-  where a.customer_no = $1`);
+  where a.customer_no = $1`,
+);
 
 /** Where an account's meter stands, and all that its next bill is made from, in one snapshot. */
 export async function readMeter(ctx: Context, customerNo: string): Promise<Facts & Meter> {
@@ -56,12 +59,11 @@ export async function readMeter(ctx: Context, customerNo: string): Promise<Facts
   if (!facts) throw notFound();
   const { billedReading, billedTo, changes } = facts;
   const isTurnUsed = nextSelfBillOn({ ...facts, billedTo: null }, today(ctx)) !== null;
-  return {
-    ...facts,
+  return Object.assign(facts, {
     lastReadOn: changes.at(-1)?.changedOn ?? billedTo ?? facts.seedReadingOn,
     carriedScm: carriedUse(billedReading, changes),
     averageScm: averageUse(facts.recentBills, facts),
     nextOn: nextSelfBillOn(facts, today(ctx)),
     selfBillId: isTurnUsed ? facts.lastSelfBillId : null,
-  };
+  });
 }

@@ -4,8 +4,8 @@ import { canPrefer, isOpen, quoteFee } from '@neeljyot/domain/requests';
 import { REQUEST_TYPES } from '@neeljyot/domain/vocabulary';
 
 import { today, type Context } from '../../context';
+import { gatheredRead } from '../../db/gather';
 import { serviceRequests } from '../../db/schema/requests';
-import { statement } from '../../db/statement';
 import { withAccountsLocked } from '../accounts/lock';
 import { TARIFF, type Tariff } from '../bills/lines';
 import { addTimelineEntry } from '../tracking/timeline';
@@ -16,7 +16,8 @@ import { alreadyOpen, dateOutOfReach, feeChanged, notOffered } from './words';
 
 type Wish = RequestOf<typeof createRequest>['body'];
 
-const selectTariff = statement<[customerNo: string], { tariff: Tariff }>(
+const selectTariff = gatheredRead<[customerNo: string], { tariff: Tariff }>(
+  ['text'],
   `select ${TARIFF} as tariff from accounts a where customer_no = $1`,
 );
 

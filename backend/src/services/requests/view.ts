@@ -1,12 +1,14 @@
 import type { ServiceRequest } from '@neeljyot/domain/contracts/requests';
 
 import type { Context } from '../../context';
-import { statement } from '../../db/statement';
+import { gatheredRead } from '../../db/gather';
 import { notFound } from '../refusal';
 import { historySql } from '../tracking/timeline';
 
-const requestsWhere = (condition: string) =>
-  statement<[value: string], ServiceRequest>(`
+const requestsWhere = (condition: string, type: 'text' | 'uuid') =>
+  gatheredRead<[value: string], ServiceRequest>(
+    [type],
+    `
     select r.id, r.reference, r.customer_no as "customerNo", r.type, r.status, r.fee,
       r.fee_lines as "feeLines", r.preferred_date as "preferredDate", r.visit_date as "visitDate",
       coalesce(r.note, '') as note, to_json(r.created_at) as "createdAt",
@@ -20,11 +22,12 @@ const requestsWhere = (condition: string) =>
       ) as payment
     from service_requests r join accounts a using (customer_no)
     where ${condition} and r.created_at >= a.records_from
-    order by r.created_at desc`);
+    order by r.created_at desc`,
+  );
 
-export const requestsOf = requestsWhere('r.customer_no = $1');
+export const requestsOf = requestsWhere('r.customer_no = $1', 'text');
 
-const selectRequest = requestsWhere('r.id = $1');
+const selectRequest = requestsWhere('r.id = $1', 'uuid');
 
 export async function viewRequest(ctx: Context, id: string): Promise<ServiceRequest> {
   const [request] = await selectRequest(ctx, id);

@@ -3,8 +3,8 @@ import { DAY } from '@neeljyot/domain/dates';
 import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { gatheredRead } from '../../db/gather';
 import { updates } from '../../db/schema/tracking';
-import { statement } from '../../db/statement';
 
 const KEPT_FOR = 180 * DAY;
 
@@ -16,7 +16,8 @@ const USERS_OWN = `
   ))`;
 
 // A "since this id" cursor would pass over an update whose transaction commits after a later one's.
-const selectUnread = statement<[userId: string], { id: number }>(
+const selectUnread = gatheredRead<[userId: string], { id: number }>(
+  ['uuid'],
   `select id ${USERS_OWN} and read_at is null order by id desc limit ${MOST_UPDATES}`,
 );
 
@@ -24,12 +25,15 @@ export const unreadUpdateIds = async (ctx: Context, userId: string) =>
   (await selectUnread(ctx, userId)).map(({ id }) => id);
 
 /** Where there are too many to send, those that were read give way first. */
-export const updatesOf = statement<[userId: string], Update>(`
+export const updatesOf = gatheredRead<[userId: string], Update>(
+  ['uuid'],
+  `
   select id, kind, subject_id as "subjectId", customer_no as "customerNo", status, reference,
     amount, date, to_json(created_at) as "createdAt", read_at is not null as "isRead",
     (select type from service_requests where kind = 'request' and id = subject_id)
   from (select * ${USERS_OWN} order by read_at is not null, id desc limit ${MOST_UPDATES}) kept
-  order by id desc`);
+  order by id desc`,
+);
 
 export async function markRead({ db, clock }: Context, userId: string, ids: number[]) {
   await db
