@@ -24,7 +24,7 @@ test('check 7: a guest sees bills but not Guests or Contacts, until the owner re
   await phone.launch({ as: owner, at: `/accounts/${account.customerNo}` });
   await phone.tap('Guests');
   await phone.tap('Invite a guest');
-  await phone.fill("Guest's mobile or e-mail", '098111-22333');
+  await phone.fill('Guest’s mobile or e-mail', '098111-22333');
   await phone.tap('Send invitation');
   await expect(phone.text('Expires 14 Jan')).toBeVisible();
 
@@ -143,7 +143,7 @@ test("after sign-out nothing of the user is left in the phone's storage", async 
   const { account, bill, owner } = await givenHousehold(backend);
   const { customerNo } = account;
   await phone.launch({ as: owner, at: `/accounts/${customerNo}/guests/invite` });
-  await phone.fill("Guest's mobile or e-mail", 'half-typed');
+  await phone.fill('Guest’s mobile or e-mail', 'half-typed');
   await phone.restart(`/accounts/${customerNo}/bills/${bill.id}`);
   await phone.tap('Download PDF');
   await expect.poll(() => storedOn(phone)).toContain('.pdf');

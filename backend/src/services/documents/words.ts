@@ -107,7 +107,7 @@ const WORDS = {
   refund_failed: {
     en: 'The refund is delayed. Our office will arrange it.',
     gu: 'રિફંડમાં મોડું થયું છે. અમારી ઑફિસ તેની વ્યવસ્થા કરશે.',
-    hi: 'रिफ़ंड में देर हुई है। हमारा कार्यालय इसकी व्यवस्था करेगा।',
+    hi: 'रिफ़ंड में देर हुई है। हमारा दफ़्तर इसका इंतज़ाम करेगा।',
   },
 
   statement: { en: 'Statement of account', gu: 'ખાતાનું સ્ટેટમેન્ટ', hi: 'खाते का स्टेटमेंट' },

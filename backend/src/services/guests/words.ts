@@ -16,7 +16,7 @@ export const invitationMessage = (name: string): Wording => ({
   },
   text: {
     en: `You are invited to see and pay the gas bills of ${name}. To accept, sign in to the Neeljyot app with this contact within ${daysValid} days.`,
-    gu: `તમને ${name} નાં ગેસ બિલ જોવા અને ચૂકવવાનું આમંત્રણ છે. સ્વીકારવા માટે ${daysValid} દિવસમાં આ જ સંપર્કથી નીલજ્યોત એપમાં સાઇન ઇન કરો.`,
+    gu: `તમને ${name} નાં ગેસ બિલ જોવા અને ચૂકવવાનું આમંત્રણ છે. સ્વીકારવા માટે ${daysValid} દિવસમાં આ જ સંપર્કથી નીલજ્યોત ઍપમાં સાઇન ઇન કરો.`,
     hi: `आपको ${name} के गैस बिल देखने और चुकाने का निमंत्रण है। स्वीकार करने के लिए ${daysValid} दिन में इसी संपर्क से नीलज्योत ऐप में साइन इन करें।`,
   },
 });

@@ -43,7 +43,7 @@ export const readyToLink = (customerNo: string): Wording => ({
   },
   text: {
     en: `This is now the registered mobile of the gas account ending ${ending(customerNo)}. You can link the account in the Neeljyot app.`,
-    gu: `છેલ્લા આંકડા ${ending(customerNo)} વાળા ગેસ ખાતામાં હવે આ મોબાઇલ નોંધાયો છે. તમે નીલજ્યોત એપમાં ખાતું જોડી શકો છો.`,
+    gu: `છેલ્લા આંકડા ${ending(customerNo)} વાળા ગેસ ખાતામાં હવે આ મોબાઇલ નોંધાયો છે. તમે નીલજ્યોત ઍપમાં ખાતું જોડી શકો છો.`,
     hi: `आखिरी अंक ${ending(customerNo)} वाले गैस खाते में अब यह मोबाइल दर्ज है। आप नीलज्योत ऐप में खाता जोड़ सकते हैं।`,
   },
 });
