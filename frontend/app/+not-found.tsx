@@ -1,9 +1,11 @@
 import { NothingHere } from '@/components/shell/NothingHere';
 import { Screen } from '@/components/shell/Screen';
+import { useWords } from '@/hooks/use-words';
 
 export default function NotFoundScreen() {
+  const { t } = useWords();
   return (
-    <Screen>
+    <Screen title={t('common.appName')}>
       <NothingHere />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { DAYS_TO_ERASE } from '@neeljyot/domain/contracts/people';
 
 import { Screen } from '@/components/shell/Screen';
 import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
+import { LeadingBadge } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/hooks/use-words';
@@ -24,7 +24,7 @@ export default function PrivacyScreen() {
       {TOPICS.map(([topic, icon]) => (
         <Card key={topic}>
           <Inline>
-            <IconBadge name={icon} size={40} />
+            <LeadingBadge name={icon} size={40} />
             <Text role="heading" aria-level={2} variant="subheading">
               {t(`settings.privacy.topics.${topic}.title`)}
             </Text>

@@ -55,9 +55,3 @@ export const TEXT_VARIANTS = {
   tag: { size: 13, weight: 'bold' },
 } satisfies Record<string, { size: number; weight: Weight }>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
-
-const LONGEST_LARGE_FIGURE = '₹99,99,999.00'.length;
-
-/** A factory's crores need smaller type to stay on one line of a small phone. */
-export const variantForFigures = (...figures: string[]): TextVariant =>
-  figures.some(({ length }) => length > LONGEST_LARGE_FIGURE) ? 'title' : 'amount';

@@ -1,6 +1,6 @@
 import { SECOND } from '@neeljyot/domain/dates';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 // Long enough for a slow reader. A tap puts it away sooner.
@@ -12,8 +12,12 @@ function show(type: 'error' | 'success' | 'info', message: string, onOpen?: () =
     Toast.hide();
     onOpen?.();
   };
-  Toast.show({ type, text1: message, visibilityTime: SHOWN_FOR, onPress });
+  // At the bottom it covers neither Back nor the title, but a keyboard would hide it there.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({ type, position, text1: message, visibilityTime: SHOWN_FOR, onPress });
 }
+
+export const hideToast = () => Toast.hide();
 
 export const showError = (message: string) => show('error', message);
 

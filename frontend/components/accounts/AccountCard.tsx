@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { PayButton } from '@/components/payments/PayButton';
 import { cardSurface } from '@/components/ui/Card';
-import { Stack, Wrap } from '@/components/ui/Layout';
+import { Figure } from '@/components/ui/Figure';
+import { Stack, WithButton, Wrap } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { LinkRow } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { colours } from '@/constants/colours';
 import { space } from '@/constants/layout';
 import { SEGMENT_ICONS } from '@/constants/looks';
@@ -20,7 +20,8 @@ import { DuePill } from './DuePill';
 export function AccountCard({ account }: { account: Account }) {
   const { t } = useWords();
   const { placeOf, kindAndNumberOf } = useAccountWords();
-  const { customerNo, outstanding } = account;
+  const { customerNo, outstanding, pendingPayment } = account;
+  const hasAction = outstanding > 0 || Boolean(pendingPayment);
 
   return (
     <View role="listitem" style={cardSurface}>
@@ -30,18 +31,21 @@ export function AccountCard({ account }: { account: Account }) {
         hint={kindAndNumberOf(account)}
         onPress={() => router.navigate(`/accounts/${customerNo}`)}
       />
-      <Wrap spread gap="md" style={styles.dues}>
-        <Stack gap="xs" style={styles.amount}>
-          <Text variant="heading">
+      <WithButton
+        gap="md"
+        button={hasAction && <PayButton account={account} isBrief />}
+        style={styles.dues}
+      >
+        <Stack gap="xs">
+          <Figure variant="heading">
             {outstanding > 0 ? formatMoney(outstanding) : t('accounts.noDues')}
-          </Text>
+          </Figure>
           <Wrap gap="xs">
             <DuePill account={account} />
             <Pill tone="grey" label={t(`common.role.${account.role}`)} />
           </Wrap>
         </Stack>
-        <PayButton account={account} isBrief />
-      </Wrap>
+      </WithButton>
     </View>
   );
 }
@@ -54,5 +58,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colours.border,
   },
-  amount: { flexGrow: 1, flexBasis: '50%' },
 });

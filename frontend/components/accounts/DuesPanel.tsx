@@ -6,15 +6,16 @@ import { router } from 'expo-router';
 import { PayButton } from '@/components/payments/PayButton';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { BrandPanel } from '@/components/ui/Card';
-import { Stack, Wrap } from '@/components/ui/Layout';
+import { FigureHeadline } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
-import { variantForFigures } from '@/constants/type';
+import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 
 import { DuePill } from './DuePill';
 
 function useSummary({ latestBill, unpaidBills, dueDate }: Account): string {
   const { t, dates } = useWords();
+  const today = useToday();
   if (!latestBill) return t('accounts.noBillYet');
 
   const { periodFrom, periodTo, scm, total } = unpaidBills[0] ?? latestBill;
@@ -22,9 +23,9 @@ function useSummary({ latestBill, unpaidBills, dueDate }: Account): string {
     unpaidBills.length > 1
       ? t('accounts.unpaidBills', { count: unpaidBills.length })
       : `${dates.days(periodFrom, periodTo)} · ${t('common.scm', { amount: formatNumber(scm) })}`;
-  return dueDate
-    ? t('accounts.payBy', { what, date: dates.day(dueDate) })
-    : t('accounts.lastBill', { what, amount: formatMoney(total) });
+  if (!dueDate) return t('accounts.lastBill', { what, amount: formatMoney(total) });
+  const date = dates.day(dueDate);
+  return t(dueDate < today ? 'accounts.dueSince' : 'accounts.payBy', { what, date });
 }
 
 /** Opens the bill that the summary speaks of, or the list when several are unpaid. */
@@ -53,18 +54,16 @@ export function DuesPanel({ account }: { account: Account }) {
 
   return (
     <BrandPanel>
-      <Stack>
-        <Wrap spread>
-          <Text colour="onBrand">{t('common.amountDue')}</Text>
-          <DuePill account={account} countsDown />
-        </Wrap>
-        <Text variant={variantForFigures(formatMoney(outstanding))} colour="onBrand">
-          {outstanding > 0 ? formatMoney(outstanding) : t('accounts.noDues')}
-        </Text>
+      <FigureHeadline
+        colour="onBrand"
+        label={t('common.amountDue')}
+        pill={<DuePill account={account} countsDown />}
+        figure={outstanding > 0 ? formatMoney(outstanding) : t('accounts.noDues')}
+      >
         <Text variant="small" colour="onBrand">
           {summary}
         </Text>
-      </Stack>
+      </FigureHeadline>
       {(account.latestBill !== null || outstanding > 0) && (
         <ButtonRow>
           {outstanding > 0 && <PayButton account={account} kind="onBrand" />}

@@ -3,27 +3,24 @@ import { formatMoney } from '@neeljyot/domain/money';
 
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
-import { Stack, Wrap } from '@/components/ui/Layout';
+import { FigureHeadline } from '@/components/ui/Figure';
+import { Wrap } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { variantForFigures } from '@/constants/type';
 import { useWords } from '@/hooks/use-words';
 
 import { BillPill } from './BillPill';
 
 export function BillSummary({ bill }: { bill: Bill & { isVoid?: boolean } }) {
   const { t, dates } = useWords();
-  const total = formatMoney(bill.total);
   return (
     <Card>
-      <Stack>
-        <Wrap spread>
-          <Text colour="secondary">{t('bills.billTotal')}</Text>
-          {bill.isVoid ? <Pill tone="grey" label={t('bills.void')} /> : <BillPill bill={bill} />}
-        </Wrap>
-        <Text variant={variantForFigures(total)} colour={bill.isVoid ? 'secondary' : 'text'}>
-          {total}
-        </Text>
+      <FigureHeadline
+        label={t('bills.billTotal')}
+        pill={bill.isVoid ? <Pill tone="grey" label={t('bills.void')} /> : <BillPill bill={bill} />}
+        figure={formatMoney(bill.total)}
+        colour={bill.isVoid ? 'secondary' : undefined}
+      >
         <Wrap spread style={{ rowGap: 0 }}>
           <Text variant="small" colour="secondary">
             {t('bills.issued', { date: dates.date(bill.issuedOn) })}
@@ -37,7 +34,7 @@ export function BillSummary({ bill }: { bill: Bill & { isVoid?: boolean } }) {
             {t('bills.fromOwnReading')}
           </Text>
         )}
-      </Stack>
+      </FigureHeadline>
       {bill.status === 'part' && (
         <Facts
           facts={[

@@ -2,7 +2,7 @@ import type { Station } from '@neeljyot/domain/contracts/cng';
 import { StyleSheet, View } from 'react-native';
 
 import { cardSurface } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
+import { LeadingBadge } from '@/components/ui/Icon';
 import { Stack, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -30,7 +30,7 @@ export function StationRow({ entry, isPicked, onPress }: Props) {
   return (
     <Touchable onPress={() => onPress(station)} style={choiceCard(isPicked)}>
       {km === undefined ? (
-        <IconBadge name={icon} tone={station.status === 'open' ? undefined : tone} />
+        <LeadingBadge name={icon} tone={station.status === 'open' ? undefined : tone} />
       ) : (
         <View style={styles.milestone}>
           <Text variant="strong" colour="brandText" maxFontSizeMultiplier={1.5}>

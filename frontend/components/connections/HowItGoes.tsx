@@ -1,5 +1,5 @@
 import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
+import { LeadingBadge } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Layout';
 import { LabelAndValue } from '@/components/ui/Row';
 import { CONNECTION_LOOKS } from '@/constants/connection-looks';
@@ -13,7 +13,7 @@ export function HowItGoes() {
     <Card caption={t('connections.how')}>
       {STEPS.map((step) => (
         <Inline key={step} accessible>
-          <IconBadge name={CONNECTION_LOOKS[step].icon} size={40} isRound />
+          <LeadingBadge name={CONNECTION_LOOKS[step].icon} size={40} isRound />
           <LabelAndValue
             isStrong
             label={t(`connections.steps.${step}.title`)}

@@ -11,7 +11,7 @@ import { PADDING } from './Drawing';
 export const LARGEST_LABEL_SCALE = 1.5;
 
 /** A month's short name is at most this many times as wide as its line is high. */
-const MONTH_SHAPE = 1.8;
+const MONTH_SHAPE = 1.9;
 
 /** Each label is centred on its grid line, and the widest sets the width of the column. */
 export function TickLabels({ labels, height }: { labels: string[]; height: number }) {

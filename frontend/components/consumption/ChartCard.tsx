@@ -5,10 +5,9 @@ import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
 import { Stack } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
-import { variantForFigures } from '@/constants/type';
 import { useChartWords } from '@/hooks/consumption/use-chart-words';
 
 import { Legend } from './Legend';
@@ -44,9 +43,9 @@ export function ChartCard({ slots, slot, chosen, previous, onChoose }: Props) {
         <PeriodStepper {...choosing} />
         {/* There is always a figure and a pill, so the bars stay put under the finger. */}
         <Stack gap="xs" accessible aria-live="polite" style={styles.headline}>
-          <Text variant={variantForFigures(...headlines)} centred>
-            {headlines[chosen]}
-          </Text>
+          <Figure among={headlines} centred>
+            {headlines[chosen] ?? ''}
+          </Figure>
           {change ? (
             <Pill {...DIRECTION_LOOKS[change.direction]} label={changeOnLastBill(change)} />
           ) : (

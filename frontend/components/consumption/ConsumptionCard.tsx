@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Inline, Stack, Wrap } from '@/components/ui/Layout';
+import { Inline, Label, Wrap } from '@/components/ui/Layout';
 import { LinkRow } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +15,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
 import { useChartWords } from '@/hooks/consumption/use-chart-words';
 import { useConsumption } from '@/hooks/consumption/use-consumption';
+import { useLargeText } from '@/hooks/use-line-width';
 import { useToday } from '@/hooks/use-today';
 
 import { Plot } from './Plot';
@@ -28,6 +29,7 @@ export function ConsumptionCard({ account: { customerNo, cycleMonths } }: { acco
   // This card stays mounted behind the full chart, and must not hold up the toggle there.
   const unit = useDeferredValue(useChartUnit());
   const today = useToday();
+  const toggleWidth = useLargeText() ? '100%' : 128;
   const { data: history, isPending } = useConsumption(customerNo);
   if (isPending) return <Skeleton cards={1} />;
 
@@ -52,7 +54,7 @@ export function ConsumptionCard({ account: { customerNo, cycleMonths } }: { acco
   return (
     <Card style={styles.card}>
       <Wrap spread>
-        <Stack style={styles.title}>
+        <Label>
           <Text role="heading" aria-level={2} variant="subheading">
             {t('consumption.title')}
           </Text>
@@ -61,8 +63,8 @@ export function ConsumptionCard({ account: { customerNo, cycleMonths } }: { acco
               ? changeOnLastBill(compare(unit, previous, latest))
               : t('consumption.nothingEarlier')}
           </Text>
-        </Stack>
-        <View style={styles.toggle}>
+        </Label>
+        <View style={{ minWidth: toggleWidth }}>
           <UnitToggle />
         </View>
       </Wrap>
@@ -86,7 +88,5 @@ export function ConsumptionCard({ account: { customerNo, cycleMonths } }: { acco
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingBottom: space.md },
-  title: { flexGrow: 1, flexBasis: '45%' },
-  toggle: { minWidth: 116 },
   more: { justifyContent: 'center', marginTop: space.sm },
 });

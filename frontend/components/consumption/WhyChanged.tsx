@@ -12,7 +12,7 @@ import { formatMoney, toRupees, type Paise } from '@neeljyot/domain/money';
 import { StyleSheet } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
+import { LeadingBadge } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -46,7 +46,7 @@ function WhyChanged({ change }: { change: Change }) {
     <RowsCard caption={t('consumption.why.title')}>
       <Inline accessible style={styles.verdict}>
         {/* A bill that is lower because it is shorter is no good news. */}
-        <IconBadge name={icon} tone={isLikeForLike ? tone : 'grey'} />
+        <LeadingBadge name={icon} tone={isLikeForLike ? tone : 'grey'} />
         <Stack fills>
           <Text variant="strong">
             {t(`consumption.why.total.${direction}`, { amount: formatMoney(Math.abs(difference)) })}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Inline, Stack, Wrap } from '@/components/ui/Layout';
+import { Inline, Stack, WithButton } from '@/components/ui/Layout';
 import { LinkRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/hooks/use-words';
@@ -28,8 +28,10 @@ export function AreaLine({ area, onChange }: LineProps) {
     );
   }
   return (
-    <Wrap spread>
-      <Inline accessible gap="sm" style={styles.place}>
+    <WithButton
+      button={<Button kind="tonal" label={t('emergency.changeArea')} onPress={onChange} />}
+    >
+      <Inline accessible gap="sm">
         <Icon name="location-outline" />
         <Stack style={styles.place}>
           <Text variant="subheading">{area.name}</Text>
@@ -38,8 +40,7 @@ export function AreaLine({ area, onChange }: LineProps) {
           </Text>
         </Stack>
       </Inline>
-      <Button kind="tonal" label={t('emergency.changeArea')} onPress={onChange} />
-    </Wrap>
+    </WithButton>
   );
 }
 

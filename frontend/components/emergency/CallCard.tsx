@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { cardSurface } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
+import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -30,7 +31,9 @@ export function CallCard({ label, phone }: { label: string; phone: string }) {
           <Text variant="small" colour="secondary">
             {label}
           </Text>
-          <Text variant="heading">{phone}</Text>
+          <Figure variant="heading" beside={TARGET + space.xl}>
+            {phone}
+          </Figure>
         </Stack>
         <View style={styles.disc}>
           <Icon name="call" colour="onBrand" />

@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native';
 import { SendButton } from '@/components/shell/SendButton';
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
-import { Inline, Stack, Wrap } from '@/components/ui/Layout';
+import { LeadingBadge } from '@/components/ui/Icon';
+import { Inline, Stack, WithButton, Wrap } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
@@ -32,9 +32,14 @@ function GuestRow({ guest, children }: { guest: Guest; children: ReactNode }) {
   const { icon, tone } = LOOKS[status];
   const date = dates.day(indianDate(new Date(guest.expiresAt)));
   return (
-    <Wrap role="group" aria-label={formatContact(guest.target)} style={styles.row}>
-      <Inline style={styles.who}>
-        <IconBadge name={icon} tone={tone} size={40} isRound />
+    <WithButton
+      button={children}
+      role="group"
+      aria-label={formatContact(guest.target)}
+      style={styles.row}
+    >
+      <Inline>
+        <LeadingBadge name={icon} tone={tone} size={40} isRound />
         <Stack gap="xs" style={styles.words}>
           <Text variant="strong">{formatContact(guest.target)}</Text>
           <Wrap>
@@ -42,8 +47,7 @@ function GuestRow({ guest, children }: { guest: Guest; children: ReactNode }) {
           </Wrap>
         </Stack>
       </Inline>
-      {children && <Stack style={styles.action}>{children}</Stack>}
-    </Wrap>
+    </WithButton>
   );
 }
 
@@ -91,8 +95,5 @@ export function GuestGroups({ guests, onInviteAgain }: Props) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  // Beside the name the button keeps its own width. On a line of its own, it fills the line.
-  who: { flexGrow: 1000, maxWidth: '100%' },
-  action: { flexGrow: 1, maxWidth: '100%' },
   words: { flexShrink: 1 },
 });

@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SendButton } from '@/components/shell/SendButton';
 import { ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
-import { Inline, Wrap } from '@/components/ui/Layout';
-import { Pill } from '@/components/ui/Pill';
+import { LeadingBadge } from '@/components/ui/Icon';
+import { Inline } from '@/components/ui/Layout';
 import { LabelAndValue } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colours } from '@/constants/colours';
@@ -27,16 +26,13 @@ function InvitationCard({ id, accountName, address, expiresAt }: Invitation) {
   return (
     <Card caption={t('guests.invitation.title')} style={styles.card}>
       <Inline>
-        <IconBadge name="mail-open-outline" size={40} />
+        <LeadingBadge name="mail-open-outline" size={40} />
         <LabelAndValue isStrong label={accountName} hint={address} />
       </Inline>
-      <Text>{t('guests.invitation.body')}</Text>
-      <Wrap>
-        <Pill
-          tone="orange"
-          label={t('guests.invitation.until', { when: dates.moment(expiresAt) })}
-        />
-      </Wrap>
+      <Text variant="small" colour="secondary">
+        {t('guests.invitation.body')}{' '}
+        {t('guests.invitation.until', { when: dates.moment(expiresAt) })}
+      </Text>
       <ButtonRow>
         <SendButton
           kind="tonal"

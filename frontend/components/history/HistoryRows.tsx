@@ -9,8 +9,8 @@ import { StyleSheet } from 'react-native';
 
 import { BillPill } from '@/components/bills/BillPill';
 import { cardSurface } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
-import { Stack, Wrap } from '@/components/ui/Layout';
+import { LeadingBadge } from '@/components/ui/Icon';
+import { Label, Stack, Wrap } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -32,18 +32,20 @@ interface EntryProps {
 function Entry({ icon, title, amount, detail, pill, href }: EntryProps) {
   return (
     <Touchable onPress={() => router.navigate(href)} style={[cardSurface, styles.entry]}>
-      <IconBadge name={icon} size={40} />
+      <LeadingBadge name={icon} size={40} />
       <Stack fills gap="xs">
         <Wrap spread style={styles.line}>
-          <Text variant="strong" style={styles.words}>
-            {title}
-          </Text>
+          <Label>
+            <Text variant="strong">{title}</Text>
+          </Label>
           <Text variant="strong">{formatMoney(amount)}</Text>
         </Wrap>
         <Wrap spread style={styles.line}>
-          <Text variant="small" colour="secondary" style={styles.words}>
-            {detail}
-          </Text>
+          <Label>
+            <Text variant="small" colour="secondary">
+              {detail}
+            </Text>
+          </Label>
           {pill}
         </Wrap>
       </Stack>
@@ -98,5 +100,4 @@ export function PaymentRow({ payment }: { payment: PaymentSummary }) {
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   line: { rowGap: 0 },
-  words: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { cardSurface } from '@/components/ui/Card';
-import { Icon, IconBadge } from '@/components/ui/Icon';
+import { Icon, LeadingBadge } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,7 +13,14 @@ import { openingOf } from '@/lib/article-text';
 
 import { TOPIC_ICONS } from './topics';
 
-export function ArticleCard({ kind, article }: { kind: ArticleKind; article: Article }) {
+interface Props {
+  kind: ArticleKind;
+  article: Article;
+  /** Leaves out the opening words. */
+  isBrief?: boolean;
+}
+
+export function ArticleCard({ kind, article, isBrief = kind === 'faqs' }: Props) {
   const { dates } = useWords();
   const { id, title, body, publishedAt } = article;
   return (
@@ -21,7 +28,7 @@ export function ArticleCard({ kind, article }: { kind: ArticleKind; article: Art
       onPress={() => router.navigate({ pathname: '/articles/[kind]/[id]', params: { kind, id } })}
       style={[cardSurface, styles.card]}
     >
-      {kind === 'safety' && <IconBadge name={TOPIC_ICONS.safety} tone="green" size={40} />}
+      {kind === 'safety' && <LeadingBadge name={TOPIC_ICONS.safety} tone="green" size={40} />}
       <Stack fills gap="xs">
         {kind === 'news' && (
           <Text variant="tag" colour="brandText">
@@ -29,7 +36,7 @@ export function ArticleCard({ kind, article }: { kind: ArticleKind; article: Art
           </Text>
         )}
         <Text variant="strong">{title}</Text>
-        {kind !== 'faqs' && (
+        {!isBrief && (
           <Text variant="small" colour="secondary">
             {openingOf(body)}
           </Text>

@@ -2,7 +2,7 @@ import type { Article, ArticleKind } from '@neeljyot/domain/contracts/content';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
+import { LeadingBadge } from '@/components/ui/Icon';
 import { Inline, Wrap } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +16,7 @@ export function ArticleText({ kind, article }: { kind: ArticleKind; article: Art
   return (
     <Card>
       <Wrap gap="md">
-        <IconBadge name={TOPIC_ICONS[kind]} tone={kind === 'safety' ? 'green' : undefined} />
+        <LeadingBadge name={TOPIC_ICONS[kind]} tone={kind === 'safety' ? 'green' : undefined} />
         {kind === 'news' && (
           <Text variant="smallStrong" colour="brandText">
             {dates.date(article.publishedAt)}

@@ -17,7 +17,7 @@ export function LatestNews({ count }: { count: number }) {
     <Stack gap="sm" style={styles.apart}>
       <Caption>{t('information.latestNews')}</Caption>
       {news.slice(0, count).map((article) => (
-        <ArticleCard key={article.id} kind="news" article={article} />
+        <ArticleCard key={article.id} kind="news" article={article} isBrief />
       ))}
     </Stack>
   );

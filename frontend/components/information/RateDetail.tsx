@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { NothingHere } from '@/components/shell/NothingHere';
 import { Card, RowsCard } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
 import { Wrap } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
@@ -70,7 +71,7 @@ export function RateDetail({ rates, code, segment }: Props) {
     <>
       <Card>
         <Wrap style={styles.price}>
-          <Text variant="amount">{priceOf(first)}</Text>
+          <Figure>{priceOf(first)}</Figure>
           <Text colour="secondary">{unitOf(first)}</Text>
         </Wrap>
         <Wrap>

@@ -7,7 +7,7 @@ import type { HeaderProps } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { SendButton } from '@/components/shell/SendButton';
 import { Card } from '@/components/ui/Card';
-import { Stack, Wrap } from '@/components/ui/Layout';
+import { FigureHeadline } from '@/components/ui/Figure';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -49,18 +49,17 @@ export function EstimateStep({
     >
       <NotSent error={error} />
       <Card caption={place}>
-        <Stack>
-          <Wrap spread>
-            <Text colour="secondary">{t('readings.estimate')}</Text>
-            <Pill tone="blue" label={t('readings.notBilled')} />
-          </Wrap>
-          <Text variant="amount">{formatMoney(estimate.total)}</Text>
+        <FigureHeadline
+          label={t('readings.estimate')}
+          pill={<Pill tone="blue" label={t('readings.notBilled')} />}
+          figure={formatMoney(estimate.total)}
+        >
           <Text variant="small" colour="secondary">
             {t('readings.dueOn', { date: dates.date(estimate.dueDate) })}
             {outstanding > 0 && ` ${t('readings.earlierDues', { amount })}`}
             {outstanding < 0 && ` ${t('readings.advance', { amount })}`}
           </Text>
-        </Stack>
+        </FigureHeadline>
       </Card>
       <MeterCard bill={estimate} />
       <CarriedGas meter={meter} />

@@ -2,7 +2,7 @@ import type { IsoDate } from '@neeljyot/domain/dates';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconBadge } from '@/components/ui/Icon';
+import { LeadingBadge } from '@/components/ui/Icon';
 import { Inline, Stack, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/looks';
@@ -23,7 +23,7 @@ export function DayHeadline({ icon, label, date, children }: Props) {
   const hasGone = date < useToday();
   return (
     <Inline accessible aria-live="polite">
-      <IconBadge name={icon} />
+      <LeadingBadge name={icon} />
       <Stack fills>
         <Wrap spread gap="xs">
           <Stack style={styles.words}>

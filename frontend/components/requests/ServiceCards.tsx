@@ -8,8 +8,8 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
-import { Inline, Stack, Wrap } from '@/components/ui/Layout';
+import { LeadingBadge } from '@/components/ui/Icon';
+import { Inline, Stack, WithButton } from '@/components/ui/Layout';
 import { Message } from '@/components/ui/Message';
 import { Text } from '@/components/ui/Text';
 import { REQUEST_ICONS } from '@/constants/request-looks';
@@ -32,7 +32,7 @@ function ServiceCard({ quote: { type, fee, feeLines }, open, onChoose }: CardPro
   return (
     <Card>
       <Inline>
-        <IconBadge name={REQUEST_ICONS[type]} />
+        <LeadingBadge name={REQUEST_ICONS[type]} />
         <Text role="heading" aria-level={2} variant="subheading">
           {service}
         </Text>
@@ -44,7 +44,24 @@ function ServiceCard({ quote: { type, fee, feeLines }, open, onChoose }: CardPro
         </Text>
         <Preparations type={type} variant="small" />
       </Stack>
-      <Wrap spread>
+      <WithButton
+        button={
+          open ? (
+            <Button
+              kind="tonal"
+              label={t('requests.seeOpen')}
+              spokenLabel={`${t('requests.seeOpen')}: ${service}`}
+              onPress={() => router.navigate(requestHref(open))}
+            />
+          ) : (
+            <Button
+              label={t('requests.choose')}
+              spokenLabel={`${t('requests.choose')}: ${service}`}
+              onPress={() => onChoose(type)}
+            />
+          )
+        }
+      >
         <Stack accessible>
           <Text variant="heading">{fee > 0 ? formatMoney(fee) : t('requests.free')}</Text>
           {tax && (
@@ -56,21 +73,7 @@ function ServiceCard({ quote: { type, fee, feeLines }, open, onChoose }: CardPro
             </Text>
           )}
         </Stack>
-        {open ? (
-          <Button
-            kind="tonal"
-            label={t('requests.seeOpen')}
-            spokenLabel={`${t('requests.seeOpen')}: ${service}`}
-            onPress={() => router.navigate(requestHref(open))}
-          />
-        ) : (
-          <Button
-            label={t('requests.choose')}
-            spokenLabel={`${t('requests.choose')}: ${service}`}
-            onPress={() => onChoose(type)}
-          />
-        )}
-      </Wrap>
+      </WithButton>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { ContactsCard } from '@/components/contacts/ContactsCard';
 import { Loaded } from '@/components/shell/Loaded';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
+import { LeadingBadge } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Layout';
 import { LabelAndValue } from '@/components/ui/Row';
 import { useMe } from '@/hooks/auth/use-me';
@@ -30,7 +30,7 @@ export function SignInCard() {
   return (
     <Card>
       <Inline>
-        <IconBadge name="person-outline" size={40} />
+        <LeadingBadge name="person-outline" size={40} />
         <LabelAndValue isStrong label={t('settings.visitor')} hint={t('settings.visitorHint')} />
       </Inline>
       <Button label={t('auth.signIn')} onPress={() => router.navigate('/sign-in')} />

@@ -18,7 +18,7 @@ export function Dialog() {
   return (
     <Overlay isOpen shape="dialog" label={title} onClose={() => answer(false)}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.6}>
           {title}
         </Text>
         <Text>{body}</Text>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { Inline, Stack } from '@/components/ui/Layout';
+import { Notches } from '@/components/ui/Notches';
 import { Text } from '@/components/ui/Text';
-import { colours } from '@/constants/colours';
-import { radius, space } from '@/constants/layout';
+import { space } from '@/constants/layout';
 import { goBack, useSystemBack } from '@/hooks/use-back';
 import { useWords } from '@/hooks/use-words';
 
@@ -42,24 +42,18 @@ export function Header({ title, subtitle, isTabRoot, onBack, step, action }: Hea
             {title}
           </Text>
           {secondLine !== undefined && (
-            <Text variant="small" colour="secondary" maxFontSizeMultiplier={1.6}>
+            <Text variant="small" colour="secondary" maxFontSizeMultiplier={1.4}>
               {secondLine}
             </Text>
           )}
         </Stack>
         {action}
       </Inline>
-      {step && (
-        <View aria-hidden style={styles.track}>
-          <View style={[styles.progress, { width: `${(100 * step.number) / step.of}%` }]} />
-        </View>
-      )}
+      {step && <Notches filled={step.number} of={step.of} />}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
-  track: { height: 6, borderRadius: radius.round, backgroundColor: colours.border },
-  progress: { height: 6, borderRadius: radius.round, backgroundColor: colours.brand },
 });

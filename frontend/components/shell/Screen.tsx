@@ -18,6 +18,8 @@ export function useScrollingBody(isRefreshable: boolean) {
   };
   return {
     contentContainerStyle: styles.content,
+    // So that a keyboard can scroll a screen that has no controls.
+    tabIndex: 0 as const,
     keyboardShouldPersistTaps: 'handled' as const,
     refreshControl: isRefreshable ? (
       <RefreshControl

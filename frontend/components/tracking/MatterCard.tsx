@@ -3,14 +3,13 @@ import { router, type Href } from 'expo-router';
 import type { ComponentProps } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Icon, IconBadge } from '@/components/ui/Icon';
+import { Icon, LeadingBadge } from '@/components/ui/Icon';
 import { Inline, Stack, Wrap } from '@/components/ui/Layout';
+import { Notches } from '@/components/ui/Notches';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/looks';
-
-import { StepsBar } from './StepsBar';
 
 interface Props {
   href: Href;
@@ -28,7 +27,7 @@ export function MatterCard({ href, icon, title, line, pill, reference, progress 
     <Touchable onPress={() => router.navigate(href)}>
       <Card>
         <Inline>
-          <IconBadge name={icon} />
+          <LeadingBadge name={icon} />
           <Stack fills>
             <Text variant="strong">{title}</Text>
             <Text variant="small" colour="secondary">
@@ -37,7 +36,12 @@ export function MatterCard({ href, icon, title, line, pill, reference, progress 
           </Stack>
           <Icon name="chevron-forward" size={20} colour="secondary" />
         </Inline>
-        {progress && !hasEnded(progress.course, progress.status) && <StepsBar {...progress} />}
+        {progress && !hasEnded(progress.course, progress.status) && (
+          <Notches
+            filled={progress.course.steps.indexOf(progress.status) + 1}
+            of={progress.course.steps.length}
+          />
+        )}
         <Wrap spread>
           <Pill {...pill} />
           <Text variant="small" colour="secondary">

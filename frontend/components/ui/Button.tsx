@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colours, type Colour } from '@/constants/colours';
 import { radius, space, TARGET } from '@/constants/layout';
 import type { IconName } from '@/constants/looks';
+import { useLargeText } from '@/hooks/use-line-width';
 
 import { Icon } from './Icon';
 import { Wrap } from './Layout';
@@ -47,6 +48,7 @@ export function Button({
   isDisabled,
 }: ButtonProps) {
   const { fill, edge, ink }: Paint = KINDS[kind];
+  const hasRoomForIcon = !useLargeText();
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
@@ -63,7 +65,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />
       ) : (
-        icon && <Icon name={icon} size={20} colour={ink} />
+        icon && hasRoomForIcon && <Icon name={icon} size={20} colour={ink} />
       )}
       <Text variant="strong" colour={ink} centred>
         {label}

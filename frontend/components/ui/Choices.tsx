@@ -86,7 +86,7 @@ export function Chips<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { gap: 0, borderRadius: radius.card, backgroundColor: colours.tonal },
+  track: { rowGap: 0, columnGap: 0, borderRadius: radius.card, backgroundColor: colours.tonal },
   // The border is the track showing through, so the whole height is the target.
   segment: {
     flexGrow: 1,
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: space.xs,
     borderRadius: 24,
     borderWidth: 1,
     borderColor: colours.rail,

@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { colours } from '@/constants/colours';
 import { radius, space } from '@/constants/layout';
 
+import { Figure } from './Figure';
 import { Wrap } from './Layout';
 import { Text } from './Text';
+
+const INSET = 10;
 
 interface Fact {
   label: string;
@@ -21,9 +24,9 @@ export function Facts({ facts }: { facts: Fact[] }) {
           <Text variant="small" colour="secondary">
             {label}
           </Text>
-          <Text variant="subheading" colour={isKey ? 'brandText' : 'text'}>
+          <Figure variant="subheading" beside={2 * INSET} colour={isKey ? 'brandText' : 'text'}>
             {value}
-          </Text>
+          </Figure>
         </View>
       ))}
     </Wrap>
@@ -36,7 +39,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '28%',
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: INSET,
     paddingVertical: space.sm,
     borderRadius: radius.control,
     backgroundColor: colours.inset,

@@ -1,9 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colours, tones, type Colour, type Tone } from '@/constants/colours';
 import { radius } from '@/constants/layout';
 import type { IconName } from '@/constants/looks';
+import type { TextVariant } from '@/constants/type';
+import { useLargeText } from '@/hooks/use-line-width';
+
+import { fontFor, largestScaleFor } from './Text';
 
 interface Props {
   name: IconName;
@@ -23,8 +27,26 @@ export function Icon({ name, size = 22, colour = 'brandText', tone }: Props & { 
   );
 }
 
+interface LineIconProps extends Props {
+  beside: string;
+  variant?: TextVariant;
+}
+
+/** An icon that stays level with the first line of a text, in any script and at any size. */
+export function LineIcon({ beside, variant = 'body', ...icon }: LineIconProps) {
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, largestScaleFor(variant));
+  return (
+    <View style={[styles.line, { minHeight: fontFor(beside, variant).lineHeight * scale }]}>
+      <Icon {...icon} />
+    </View>
+  );
+}
+
+type BadgeProps = Props & { isRound?: boolean };
+
 /** An icon on a tinted square, or on a disc. */
-export function IconBadge({ name, size = 44, tone, isRound }: Props & { isRound?: boolean }) {
+export function IconBadge({ name, size = 44, tone, isRound }: BadgeProps) {
   const shape = {
     width: size,
     height: size,
@@ -39,6 +61,12 @@ export function IconBadge({ name, size = 44, tone, isRound }: Props & { isRound?
   );
 }
 
+/** A badge at the head of a line. At large text sizes it gives its room to the words. */
+export function LeadingBadge(badge: BadgeProps) {
+  return useLargeText() ? null : <IconBadge {...badge} />;
+}
+
 const styles = StyleSheet.create({
+  line: { justifyContent: 'center' },
   badge: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
 });

@@ -5,6 +5,7 @@ import type { Tone } from '@/constants/colours';
 import { space } from '@/constants/layout';
 import type { IconName } from '@/constants/looks';
 
+import { Figure } from './Figure';
 import { IconBadge } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -29,11 +30,7 @@ export function Message({ icon, tone, title, figure, body, children }: Props) {
         <Text role="heading" variant="heading" centred>
           {title}
         </Text>
-        {figure !== undefined && (
-          <Text variant="amount" centred>
-            {figure}
-          </Text>
-        )}
+        {figure !== undefined && <Figure centred>{figure}</Figure>}
         <Text colour="secondary" centred>
           {body}
         </Text>

@@ -5,7 +5,7 @@ import { tones, type Tone } from '@/constants/colours';
 import { radius, space } from '@/constants/layout';
 import type { IconName } from '@/constants/looks';
 
-import { Icon } from './Icon';
+import { LineIcon } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -32,7 +32,7 @@ export function Notice({ tone, title, body, icon = ICONS[tone], children }: Prop
   return (
     <Stack gap="md" style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>
       <Inline accessible aria-live="polite" style={styles.words}>
-        <Icon name={icon} tone={tone} />
+        <LineIcon name={icon} tone={tone} beside={title ?? body} />
         <Stack fills>
           {title !== undefined && (
             <Text variant="strong" tone={tone}>

@@ -4,14 +4,31 @@ import type { Tone } from '@/constants/colours';
 import type { IconName } from '@/constants/looks';
 
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { LineIcon } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
-interface Props {
-  caption: string;
+interface Mark {
   icon: IconName;
   tone?: Tone;
+}
+
+export function Point({
+  icon,
+  tone,
+  variant,
+  children,
+}: Mark & { variant?: 'small'; children: string }) {
+  return (
+    <Inline gap={variant && 'sm'} style={styles.point}>
+      <LineIcon name={icon} tone={tone} beside={children} variant={variant} />
+      <Text variant={variant}>{children}</Text>
+    </Inline>
+  );
+}
+
+interface Props extends Mark {
+  caption: string;
   points: string[];
 }
 
@@ -20,10 +37,9 @@ export function Points({ caption, icon, tone, points }: Props) {
   return (
     <Card caption={caption}>
       {points.map((point) => (
-        <Inline key={point} style={styles.point}>
-          <Icon name={icon} tone={tone} />
-          <Text>{point}</Text>
-        </Inline>
+        <Point key={point} icon={icon} tone={tone}>
+          {point}
+        </Point>
       ))}
     </Card>
   );

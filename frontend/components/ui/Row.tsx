@@ -5,8 +5,8 @@ import type { Tone } from '@/constants/colours';
 import { space, TARGET } from '@/constants/layout';
 import type { IconName } from '@/constants/looks';
 
-import { Icon, IconBadge } from './Icon';
-import { Inline, Stack, Wrap } from './Layout';
+import { Icon, LeadingBadge } from './Icon';
+import { Inline, Label, Wrap } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,14 +23,14 @@ interface Pair {
 export function LabelAndValue({ label, hint, value, isStrong }: Pair) {
   return (
     <Wrap spread style={styles.pair}>
-      <Stack style={styles.label}>
+      <Label>
         <Text variant={isStrong ? 'strong' : 'body'}>{label}</Text>
         {hint !== undefined && (
           <Text variant="small" colour="secondary">
             {hint}
           </Text>
         )}
-      </Stack>
+      </Label>
       {typeof value === 'string' ? <Text variant="strong">{value}</Text> : value}
     </Wrap>
   );
@@ -58,7 +58,7 @@ interface LinkRowProps extends Pair {
 export function LinkRow({ onPress, icon, tone, actionIcon, spokenLabel, ...pair }: LinkRowProps) {
   return (
     <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={styles.row}>
-      {icon && <IconBadge name={icon} tone={tone} size={40} />}
+      {icon && <LeadingBadge name={icon} tone={tone} size={40} />}
       <LabelAndValue isStrong={icon !== undefined} {...pair} />
       <Icon
         name={actionIcon ?? 'chevron-forward'}
@@ -78,6 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  pair: { flex: 1, rowGap: space.xs, columnGap: space.md },
-  label: { flexGrow: 1, flexBasis: '38%' },
+  pair: { flex: 1, rowGap: space.xs },
 });

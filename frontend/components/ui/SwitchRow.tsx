@@ -4,7 +4,7 @@ import { colours } from '@/constants/colours';
 import { radius, space } from '@/constants/layout';
 import type { IconName } from '@/constants/looks';
 
-import { Icon, IconBadge } from './Icon';
+import { Icon, LeadingBadge } from './Icon';
 import { Inline } from './Layout';
 import { LabelAndValue } from './Row';
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function SwitchRow({ icon, label, hint, value, onChange }: Props) {
       style={styles.row}
     >
       <Inline>
-        <IconBadge name={icon} size={40} />
+        <LeadingBadge name={icon} size={40} />
         <LabelAndValue isStrong label={label} />
         <View style={[styles.track, value && styles.trackOn]}>
           <View style={styles.thumb}>{value && <Icon name="checkmark" size={16} />}</View>

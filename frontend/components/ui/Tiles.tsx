@@ -1,11 +1,13 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/layout';
 import type { IconName } from '@/constants/looks';
+import { useLargeText } from '@/hooks/use-line-width';
 
-import { cardSurface } from './Card';
+import { cardSurface, RowsCard } from './Card';
 import { IconBadge } from './Icon';
 import { Stack, Wrap } from './Layout';
+import { LinkRow } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,17 +18,24 @@ export interface Tile {
   onPress: () => void;
 }
 
-/** Three to a line, or two when they carry hints. Larger text gives each more of the line. */
+/** Three to a line, or two when they carry hints. One alone, or at large text sizes, they are rows. */
 export function Tiles({ tiles }: { tiles: Tile[] }) {
-  const { fontScale } = useWindowDimensions();
-  const hinted = { flexBasis: fontScale > 1.3 ? '100%' : '45%', padding: 14 } as const;
+  if (useLargeText() || tiles.length === 1) {
+    return (
+      <RowsCard>
+        {tiles.map((tile) => (
+          <LinkRow key={tile.label} {...tile} />
+        ))}
+      </RowsCard>
+    );
+  }
   return (
     <Wrap style={styles.grid}>
       {tiles.map(({ icon, label, hint, onPress }) => (
         <Touchable
           key={label}
           onPress={() => onPress()}
-          style={[cardSurface, styles.tile, hint ? hinted : styles.bare]}
+          style={[cardSurface, styles.tile, hint ? styles.hinted : styles.bare]}
         >
           <IconBadge name={icon} size={40} />
           <Stack>
@@ -48,6 +57,7 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: { flexGrow: 1, gap: space.sm, maxWidth: '100%' },
+  hinted: { flexBasis: '45%', padding: 14 },
   bare: {
     minWidth: '31.4%',
     alignItems: 'center',

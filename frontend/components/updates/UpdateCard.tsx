@@ -1,7 +1,7 @@
 import type { Update } from '@neeljyot/domain/contracts/updates';
 
 import { Card } from '@/components/ui/Card';
-import { Icon, IconBadge } from '@/components/ui/Icon';
+import { Icon, LeadingBadge } from '@/components/ui/Icon';
 import { Inline, Stack, Wrap } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -42,7 +42,7 @@ export function UpdateCard({ update, place, onPress }: Props) {
     <Touchable onPress={onPress}>
       <Card>
         <Inline>
-          <IconBadge name={icon} tone={update.isRead ? 'grey' : tone} size={40} isRound />
+          <LeadingBadge name={icon} tone={update.isRead ? 'grey' : tone} size={40} isRound />
           <Stack fills gap="xs">
             <Text variant={update.isRead ? 'body' : 'strong'}>{wordsFor(update)}</Text>
             {place !== undefined && (

@@ -1,7 +1,6 @@
 import { formatPrice } from '@neeljyot/domain/bill-lines';
 import type { Station } from '@neeljyot/domain/contracts/cng';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 
 import { EnrouteControls } from '@/components/cng/EnrouteControls';
 import { NearbyControls } from '@/components/cng/NearbyControls';
@@ -17,6 +16,7 @@ import { useEnroute } from '@/hooks/cng/use-enroute';
 import { useNearby } from '@/hooks/cng/use-nearby';
 import { useStationSearch } from '@/hooks/cng/use-station-search';
 import { useStations } from '@/hooks/cng/use-stations';
+import { useLargeText } from '@/hooks/use-line-width';
 import { useWords } from '@/hooks/use-words';
 import { openCngComplaints } from '@/lib/complaint-links';
 
@@ -25,7 +25,7 @@ const NO_STATIONS: Station[] = [];
 
 function Shortcuts() {
   const { t } = useWords();
-  const hasRoom = useWindowDimensions().fontScale <= 1.3;
+  const hasRoom = !useLargeText();
   const savings = {
     icon: 'calculator-outline',
     label: t('savings.short'),

@@ -14,7 +14,7 @@ import { NothingHere } from '@/components/shell/NothingHere';
 import { Screen } from '@/components/shell/Screen';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
+import { LeadingBadge } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Caption, Text } from '@/components/ui/Text';
@@ -47,7 +47,7 @@ function About({ station }: { station: Station }) {
       )}
       <Card>
         <Inline>
-          <IconBadge name={icon} tone={tone} />
+          <LeadingBadge name={icon} tone={tone} />
           <Stack fills>
             <Text role="heading" aria-level={2} variant="subheading">
               {station.name}

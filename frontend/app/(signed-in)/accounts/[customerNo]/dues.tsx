@@ -11,29 +11,26 @@ import { PayButton } from '@/components/payments/PayButton';
 import { SavedAt } from '@/components/shell/Loaded';
 import { ListScreen } from '@/components/shell/Screen';
 import { Card } from '@/components/ui/Card';
-import { Stack, Wrap } from '@/components/ui/Layout';
+import { FigureHeadline } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
-import { variantForFigures } from '@/constants/type';
 import { useAccountWords } from '@/hooks/accounts/use-account-words';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
 import { useWords } from '@/hooks/use-words';
 
 function AmountDue({ account }: { account: Account }) {
   const { t } = useWords();
-  const total = formatMoney(account.outstanding);
   const fromBeforeSale = account.outstanding - sum(account.unpaidBills.map(({ due }) => due));
   return (
     <Card>
-      <Stack>
-        <Wrap spread>
-          <Text colour="secondary">{t('common.amountDue')}</Text>
-          <DuePill account={account} />
-        </Wrap>
-        <Text variant={variantForFigures(total)}>{total}</Text>
+      <FigureHeadline
+        label={t('common.amountDue')}
+        pill={<DuePill account={account} />}
+        figure={formatMoney(account.outstanding)}
+      >
         <Text variant="small" colour="secondary">
           {t('bills.oldestFirst')}
         </Text>
-      </Stack>
+      </FigureHeadline>
       {fromBeforeSale > 0 && (
         <Text>{t('bills.earlierDues', { amount: formatMoney(fromBeforeSale) })}</Text>
       )}

@@ -23,6 +23,7 @@ export default function RateCardScreen() {
       subtitle={t('information.hint.rates')}
     >
       <Chips
+        fills
         label={t('information.rates.segment')}
         options={SEGMENTS.map((value) => ({ value, label: t(`common.segment.${value}`) }))}
         value={segment}

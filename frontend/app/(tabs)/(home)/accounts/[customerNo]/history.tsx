@@ -57,6 +57,7 @@ function HistoryOf({ account }: { account: Account }) {
         onChange={(value) => choose({ tab: value })}
       />
       <Chips
+        fills
         label={t('history.financialYear')}
         options={years.map((value) => ({
           value,

@@ -11,13 +11,15 @@ import { SavedAt } from '@/components/shell/Loaded';
 import { IconButton } from '@/components/ui/Button';
 import { useAccountWords } from '@/hooks/accounts/use-account-words';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
+import { useNarrowLine } from '@/hooks/use-line-width';
 import { useWords } from '@/hooks/use-words';
 
 export default function DashboardScreen() {
   const { t } = useWords();
   const { houseOf, kindAndNumberOf } = useAccountWords();
   const accounts = useAccounts();
-  const switcher = (accounts.data?.length ?? 0) > 1 && (
+  // Back leads to the accounts too, so on a narrow line the address gets this room.
+  const switcher = !useNarrowLine() && (accounts.data?.length ?? 0) > 1 && (
     <IconButton
       icon="swap-horizontal"
       label={t('accounts.switch')}
