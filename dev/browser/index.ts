@@ -10,6 +10,7 @@ import { cachedFiles } from './cached-files';
 import { consoleReporter } from './console-reporter';
 import { localTokenStore } from './local-token-store';
 import { MonthCalendar } from './month-calendar';
+import { makePageAccessible } from './page-access';
 import { BrowserPdfView } from './pdf-view';
 import { inPhoneFrame } from './phone-frame';
 
@@ -32,4 +33,5 @@ const App = createApp(
   },
 );
 
+makePageAccessible();
 registerRootComponent(inPhoneFrame(App, process.env.EXPO_PUBLIC_DESK_URL));

@@ -1,6 +1,6 @@
 import { addDays, type IsoDate } from '@neeljyot/domain/dates';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { Inline, Stack } from '@/components/ui/Layout';
@@ -24,11 +24,19 @@ const daysOf = (month: IsoDate) =>
     (day) => monthStart(day) === month,
   );
 
-/** Stands in for the phone's date picker. */
+/** The screen's gutters, and what the grid leaves of its card's padding. */
+const MARGINS = 50;
+
+/** Stands in for the phone's date picker. Where a week does not fit a line, each day names itself. */
 export function MonthCalendar({ label, value, first, last, onChange }: DatePickerProps) {
   const { dates, language } = useWords();
   const [month, setMonth] = useState(monthStart(value));
   const nameOf = (start: IsoDate) => dates.monthsWithYear(start, start);
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.min(7, Math.floor((width - MARGINS) / (TARGET * fontScale)));
+  const isInWeeks = columns === 7;
+  const column = { width: `${100 / columns}%` } as const;
+  const days = daysOf(month).filter((day) => isInWeeks || (first <= day && day <= last));
   const indent = { marginLeft: `${(100 * new Date(month).getUTCDay()) / 7}%` } as const;
 
   const turnTo = (start: IsoDate, icon: 'chevron-back' | 'chevron-forward') => (
@@ -50,15 +58,17 @@ export function MonthCalendar({ label, value, first, last, onChange }: DatePicke
         </Stack>
         {turnTo(monthStart(addDays(month, 31)), 'chevron-forward')}
       </Inline>
-      <View aria-hidden style={styles.grid}>
-        {WEEKDAYS[language].map((name) => (
-          <Text key={name} variant="small" colour="secondary" centred style={styles.column}>
-            {name}
-          </Text>
-        ))}
-      </View>
+      {isInWeeks && (
+        <View aria-hidden style={styles.grid}>
+          {WEEKDAYS[language].map((name) => (
+            <Text key={name} variant="small" colour="secondary" centred style={column}>
+              {name}
+            </Text>
+          ))}
+        </View>
+      )}
       <View role="radiogroup" aria-label={label} style={styles.grid}>
-        {daysOf(month).map((day, index) => {
+        {days.map((day, index) => {
           const isChosen = day === value;
           const isOutside = day < first || day > last;
           return (
@@ -70,15 +80,20 @@ export function MonthCalendar({ label, value, first, last, onChange }: DatePicke
               disabled={isOutside}
               onPress={() => onChange(day)}
               style={[
-                styles.column,
+                column,
                 styles.day,
-                index === 0 && indent,
+                isInWeeks ? index === 0 && indent : styles.tile,
                 isChosen && styles.chosen,
                 isOutside && styles.outside,
               ]}
             >
+              {!isInWeeks && (
+                <Text variant="small" colour={isChosen ? 'onBrand' : 'secondary'}>
+                  {WEEKDAYS[language][new Date(day).getUTCDay()]}
+                </Text>
+              )}
               <Text variant={isOutside ? 'body' : 'strong'} colour={isChosen ? 'onBrand' : 'text'}>
-                {index + 1}
+                {new Date(day).getUTCDate()}
               </Text>
             </Touchable>
           );
@@ -91,8 +106,14 @@ export function MonthCalendar({ label, value, first, last, onChange }: DatePicke
 const styles = StyleSheet.create({
   turn: { width: TARGET, height: TARGET },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.sm },
-  column: { width: `${100 / 7}%`, minWidth: 0 },
   day: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  // The border is the gap between tiles, so the whole cell is the target.
+  tile: {
+    paddingVertical: space.xs,
+    borderWidth: 2,
+    borderColor: colours.card,
+    backgroundColor: colours.page,
+  },
   chosen: { backgroundColor: colours.brand },
   outside: { opacity: 0.35 },
 });
