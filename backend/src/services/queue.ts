@@ -24,9 +24,9 @@ export function defineJob<Payload>(name: string, attempts = 12): Job<Payload> {
 }
 
 /** The queue would keep a job that has had its last try, and its payload, for ever. */
-export const dropAbandoned = statement<[name: string]>(`
+export const dropAbandoned = statement<[]>(`
   select 1 from graphile_worker.complete_jobs(array(
-    select id from graphile_worker.jobs where task_identifier = $1 and attempts >= max_attempts))`);
+    select id from graphile_worker.jobs where attempts >= max_attempts))`);
 
 /**
  * Left alone, the queue waits four hours for a server that was killed. No job that can be tried

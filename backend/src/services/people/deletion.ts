@@ -8,7 +8,6 @@ import { withAccountsLocked } from '../accounts/lock';
 import { withUserLocked } from '../auth/lock';
 import { eraseApplications } from '../connections/applications';
 import { forgetEndedInvites } from '../guests/moves';
-import { deliveryJob } from '../messages';
 import { dropAbandoned } from '../queue';
 import { leaveAccount, linksOf } from './members';
 import { redactContacts } from './redaction';
@@ -52,5 +51,5 @@ async function eraseDeletedUsers({ db }: Context) {
 export async function erasePersonalData(ctx: Context): Promise<void> {
   await eraseDeletedUsers(ctx);
   await forgetEndedInvites(ctx);
-  await dropAbandoned(ctx, deliveryJob.name);
+  await dropAbandoned(ctx);
 }
