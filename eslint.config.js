@@ -68,7 +68,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }] },
   },
   {
-    files: ['**/react-native.config.js', 'test/frontend/**'],
+    files: ['**/{metro,react-native}.config.js', 'test/frontend/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 
