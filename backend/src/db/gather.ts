@@ -7,7 +7,7 @@ import { statement } from './statement';
 // A trip to PostgreSQL costs more than the look-up that it carries. So calls that come in the same
 // turn of the event loop share one. None waits for company, and no answer is kept for a later call.
 
-const LARGEST_GROUP = 10;
+const READS_A_TRIP = 10;
 
 const passengers = new WeakMap<Db, number>();
 
@@ -16,6 +16,7 @@ export const passengersOn = (db: Db): number => passengers.get(db) ?? 0;
 
 /** Makes a function of one item from `work`, which answers for many, in their order. */
 export function gathered<Ctx extends { db: Db }, Item, Result>(
+  largestGroup: number,
   work: (ctx: Ctx, items: readonly Item[]) => Promise<Result[]>,
 ) {
   const loaders = new WeakMap<Ctx, DataLoader<Item, Result>>();
@@ -27,7 +28,7 @@ export function gathered<Ctx extends { db: Db }, Item, Result>(
         board(items.length - 1);
         return work(ctx, items).finally(() => board(1 - items.length));
       },
-      { cache: false, maxBatchSize: LARGEST_GROUP, batchScheduleFn: setImmediate },
+      { cache: false, maxBatchSize: largestGroup, batchScheduleFn: setImmediate },
     );
     loaders.set(ctx, loader);
     return loader;
@@ -54,7 +55,7 @@ export function gatheredRead<Values extends unknown[], Row extends QueryResultRo
       with ordinality as calls (${types.map((_, at) => `"$${at + 1}"`).join()}, call),
     lateral (${text.replaceAll(/\$\d+/g, 'calls."$&"')} offset 0) found`);
 
-  const read = gathered(async (ctx, calls: readonly Values[]) => {
+  const read = gathered(READS_A_TRIP, async (ctx, calls: readonly Values[]) => {
     const columns = types.map((_, at) => calls.map((values) => values[at]));
     const answers = calls.map((): unknown[] => []);
     for (const { call, ...row } of await select(ctx, ...columns)) answers[call - 1]?.push(row);

@@ -27,10 +27,16 @@ function book(ctx: ServerContext, attempts: readonly Attempt[]): Promise<void> {
   return withAccountsLocked(ctx, customerNos, (tx) => recordSuccesses(tx, attempts));
 }
 
-const bookInGroup = gathered(async (ctx: ServerContext, attempts: readonly Attempt[]) => {
-  await book(ctx, attempts);
-  return attempts.map(() => undefined);
-});
+/** Small, so that a rush is still spread over several connections. */
+const LARGEST_GROUP = 5;
+
+const bookInGroup = gathered(
+  LARGEST_GROUP,
+  async (ctx: ServerContext, attempts: readonly Attempt[]) => {
+    await book(ctx, attempts);
+    return attempts.map(() => undefined);
+  },
+);
 
 /**
  * Payments that succeed together share a transaction. If it fails, each is tried alone, so that one
