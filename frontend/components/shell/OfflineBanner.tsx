@@ -17,7 +17,7 @@ export function OfflineBanner() {
   return (
     <Inline accessible role="alert" aria-live="polite" gap="sm" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={20} colour="onBrand" />
-      <Text variant="smallStrong" colour="onBrand">
+      <Text variant="smallStrong" colour="onBrand" maxFontSizeMultiplier={1.4}>
         {t('common.offline')}
       </Text>
     </Inline>

@@ -5,7 +5,7 @@ import { colours } from '@/constants/colours';
 import { radius } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-import { Icon } from './Icon';
+import { LineIcon } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -19,7 +19,7 @@ export function FieldError({ error }: { error: string }) {
   useAnnouncement(error);
   return (
     <Inline gap="xs" accessible role="alert" aria-live="polite" style={styles.error}>
-      <Icon name="alert-circle" size={20} colour="danger" />
+      <LineIcon name="alert-circle" size={20} tone="red" beside={error} variant="smallStrong" />
       <Text variant="smallStrong" colour="danger">
         {error}
       </Text>

@@ -5,6 +5,7 @@ import { colours } from '@/constants/colours';
 import { space, TARGET } from '@/constants/layout';
 
 import { Field, inputBox, type FieldWords } from './Field';
+import { useFigureType } from './Figure';
 import { Inline } from './Layout';
 import { fontFor, largestScaleFor, Text } from './Text';
 
@@ -16,6 +17,9 @@ export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
 }
 
+/** The box's outline and padding, and the gap after its prefix. */
+const BOX_MARGINS = 40;
+
 export function TextField({
   label,
   hint,
@@ -26,7 +30,9 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const [isFocused, setFocused] = useState(false);
-  const variant = isLarge ? 'amount' : input.multiline ? 'body' : 'subheading';
+  const figureType = useFigureType(`${prefix ?? ''}${input.value ?? ''}`, 'amount', BOX_MARGINS);
+  const variant = isLarge ? figureType.variant : input.multiline ? 'body' : 'subheading';
+  const largestScale = isLarge ? figureType.maxFontSizeMultiplier : largestScaleFor(variant);
   // A line height shifts the text of a one-line input on iOS.
   const { fontFamily, fontSize } = fontFor(input.value, variant);
 
@@ -34,7 +40,12 @@ export function TextField({
     <Field label={label} hint={hint} error={error}>
       <Inline gap="sm" style={[inputBox({ isFocused, hasError: error !== undefined }), styles.box]}>
         {prefix !== undefined && (
-          <Text variant={isLarge ? 'title' : 'strong'} colour="secondary" style={styles.unit}>
+          <Text
+            variant={isLarge ? 'title' : 'strong'}
+            colour="secondary"
+            maxFontSizeMultiplier={largestScale}
+            style={styles.unit}
+          >
             {prefix}
           </Text>
         )}
@@ -42,7 +53,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colours.secondary}
-          maxFontSizeMultiplier={largestScaleFor(variant)}
+          maxFontSizeMultiplier={largestScale}
           // iOS brings a long field out from under the keyboard only if the page does its scrolling.
           scrollEnabled={!input.multiline}
           {...input}
