@@ -181,6 +181,7 @@ export const guest: Guest = {
 export const update: Update = {
   id: 1,
   kind: 'bill',
+  status: 'unpaid',
   subjectId: bill.id,
   customerNo: CUSTOMER_NO,
   amount: bill.total,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { COMPLAINT_STATUSES, REQUEST_TYPES } from '../vocabulary';
+import { BILL_STATUSES, COMPLAINT_STATUSES, REQUEST_TYPES } from '../vocabulary';
 import { done, id, instant, isoDate, money } from './fields';
 import { contract } from './route';
 
@@ -11,7 +11,11 @@ const ofAccount = common.extend({ customerNo: z.string() });
 
 /** An update holds facts, and the app words them in the reader's language. */
 const update = z.discriminatedUnion('kind', [
-  ofAccount.extend({ kind: z.literal('bill'), amount: money }),
+  ofAccount.extend({
+    kind: z.literal('bill'),
+    status: z.enum([...BILL_STATUSES, 'void']),
+    amount: money,
+  }),
   ofAccount.extend({
     kind: z.literal('payment'),
     status: z.enum(['success', 'failed']),

@@ -8,8 +8,13 @@ export function useUpdateWords() {
   const { t, dates } = useWords();
   return (update: Update): string => {
     switch (update.kind) {
-      case 'bill':
-        return t('updates.bill', { amount: formatMoney(update.amount) });
+      case 'bill': {
+        const paper = update.amount < 0 ? 'credit' : 'charge';
+        const event = update.status === 'void' ? 'void' : 'new';
+        return t(`updates.bill.${paper}.${event}`, {
+          amount: formatMoney(Math.abs(update.amount)),
+        });
+      }
       case 'payment':
         return t(`updates.payment.${update.status}`, { amount: formatMoney(update.amount) });
       case 'request':

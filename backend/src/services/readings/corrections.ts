@@ -8,6 +8,7 @@ import { findAccount, getAccount } from '../accounts/find';
 import { withAccountsLocked } from '../accounts/lock';
 import { reverseBill } from '../ledger/posting';
 import { officeRefusal } from '../office-refusal';
+import { announceBills } from '../updates/announce-bills';
 import { readMeter } from './meter';
 
 async function liveBill({ db }: Context, billNo: string) {
@@ -23,6 +24,7 @@ export async function voidBill(ctx: Context, billNo: string) {
   return withAccountsLocked(ctx, [customerNo], async (tx) => {
     const bill = await liveBill(tx, billNo);
     await reverseBill(tx, bill.id);
+    await announceBills(tx, [bill.id]);
     const { outstanding } = await getAccount(tx, customerNo);
     return { bill, outstanding, meter: await readMeter(tx, customerNo) };
   });

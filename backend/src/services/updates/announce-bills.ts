@@ -8,15 +8,15 @@ import { announce } from './announce';
 
 const billsWithReaders = statement<
   [ids: string[]],
-  Pick<BillRow, 'id' | 'customerNo' | 'total' | 'paid'>
+  Pick<BillRow, 'id' | 'customerNo' | 'total' | 'paid' | 'voidedAt'>
 >(`
-  select b.id, customer_no as "customerNo", b.total, b.paid
+  select b.id, customer_no as "customerNo", b.total, b.paid, b.voided_at as "voidedAt"
   from bills b join accounts a using (customer_no)
   where b.id = any($1) and ${BILL_IS_VISIBLE}
     and exists (select from account_links l where l.customer_no = b.customer_no)
   order by b.issued_on`);
 
-/** Tells accounts' users of new bills, once they are posted. */
+/** Tells accounts' users of bills, once they are posted or voided. */
 export async function announceBills(tx: Context, ids: string[]) {
   const news = await billsWithReaders(tx, ids);
   await announce(
@@ -26,7 +26,7 @@ export async function announceBills(tx: Context, ids: string[]) {
       audience: 'member',
       kind: 'bill',
       subjectId: bill.id,
-      status: billStatus(bill),
+      status: bill.voidedAt ? 'void' : billStatus(bill),
       amount: bill.total,
     })),
   );
