@@ -88,6 +88,15 @@ describe('a meter change', () => {
 });
 
 describe('voiding', () => {
+  test('tells the account’s users', async () => {
+    const home = await givenMeter(backend);
+    const [{ id, billNo }] = await home.liveBills();
+    await office(backend, 'void', billNo);
+    expect((await home.owner.get('/updates')).body).toMatchObject([
+      { kind: 'bill', status: 'void', subjectId: id, amount: 1617 },
+    ]);
+  });
+
   test('a self bill gives back its money, its gas and the period’s turn', async () => {
     const home = await givenPaidSelfBill();
     expect((await office(backend, 'void', home.self.billNo)).stdout).toContain(
@@ -181,4 +190,24 @@ test('readings are exported with their photos, even after the reader is erased',
     { reading: '1230', photo: '' },
   ]);
   expect(await readFile(join(folder, data[0].photo))).toEqual(sent);
+});
+
+describe('a bill that did not read the meter', () => {
+  test.each([
+    ['a late fee with zeros for readings', ['2026-11-01', '2026-12-31'], [0, 0], 100],
+    ['an extra charge at the opening reading', ['2026-11-01', '2026-12-31'], [1170, 1170], 100],
+    ['a fee dated after the last bill', ['2027-01-04', '2027-01-04'], [0, 0], 100],
+    ['a credit note dated after the last bill', ['2027-01-04', '2027-01-04'], [1170, 1170], -100],
+  ])('does not have its gas billed again: %s', async (_, days, readings, total) => {
+    const home = await givenMeter(backend);
+    expect((await importBill(home, days, readings, { total })).stdout).toContain('1 added');
+    expect((await home.estimate(1220)).body).toMatchObject({ openReading: 1200, scm: 20 });
+  });
+
+  test('leaves a meter change still to be billed', async () => {
+    const home = await givenMeter(backend);
+    await changeMeter(home, '1210', '0', '--date', '2027-01-02');
+    await importBill(home, ['2027-01-04', '2027-01-04'], [0, 0], { total: 500 });
+    expect((await home.estimate(7)).body.scm).toBe(17);
+  });
 });

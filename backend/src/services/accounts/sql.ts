@@ -5,11 +5,16 @@ export const BILL_IS_VISIBLE = `
   b.created_at >= a.records_from
   and b.period_to >= (a.records_from at time zone interval '+05:30')::date`;
 
-/** The reading up to which gas has been charged. */
+/** A fee or a credit note must fill in the readings too, with zeros or with any one figure. */
+const READ_THE_METER = `
+  (open_reading <> close_reading or source = 'self' or close_reading > 0 and total >= 0)`;
+
+/** The reading up to which gas has been charged. A credit note corrects the bill of its own days. */
 export const BILLED_READING = `
   coalesce((
-    select close_reading from bills where customer_no = a.customer_no and voided_at is null
-    order by period_to desc, created_at desc limit 1
+    select close_reading from bills
+    where customer_no = a.customer_no and voided_at is null and ${READ_THE_METER}
+    order by period_to desc, open_reading = close_reading, created_at desc, total limit 1
   ), a.seed_reading)`;
 
 /**
@@ -20,7 +25,7 @@ export const UNBILLED_METER_CHANGES = `
   from meter_changes m
   where m.customer_no = a.customer_no and not exists (
     select from bills
-    where customer_no = a.customer_no and voided_at is null
+    where customer_no = a.customer_no and voided_at is null and ${READ_THE_METER}
       and (period_to, created_at) > (m.changed_on, m.created_at)
       and (source, period_to, close_reading) <> ('system', m.changed_on, m.old_meter_final))`;
 
