@@ -127,6 +127,45 @@ test('a shared boundary day, an extra charge, a credit note and a new meter all 
   expect(await rowsOf('accounts', account)).toMatchObject([{ outstanding: 231_700 }]);
 });
 
+test('a credit note may give gas back, and a charge on arrears is no arrears', async () => {
+  const account = await givenAccount(backend);
+  const owner = await givenOwner(backend, account);
+  const overRead = { openReading: 1200, closeReading: 1190, scm: -10 };
+  const lateFee = { openReading: 0, closeReading: 0, scm: 0, total: 50, 'line:Gas': 0 };
+  const charged = await importBills([billRow(account, { ...overRead, total: 500 })]);
+  expect(charged.stderr).toContain('column scm: only a credit note');
+
+  const { stdout } = await importBills([
+    billRow(account),
+    billRow(account, { ...overRead, total: -500 }),
+    billRow(account, { ...lateFee, 'line:Delayed payment charges on outstanding': 50 }),
+  ]);
+  expect(stdout).toContain('3 added');
+  expect((await owner.get('/accounts')).body).toMatchObject([{ lastReading: 1190 }]);
+  expect((await owner.get(`/accounts/${account.customerNo}/consumption`)).body).toMatchObject([
+    { scm: 20, amount: 1167 },
+  ]);
+});
+
+test('a cell that cannot be read neither hides the faults of its row nor invents any', async () => {
+  const [account, other] = [await givenAccount(backend), await givenAccount(backend)];
+  const { stderr } = await importBills([
+    billRow({ customerNo: '5999999999' }, { dueDate: 'soon', 'line:VAT': 7 }),
+    billRow(account, { 'line:Gas': 'free', openReading: '' }),
+    billRow({ customerNo: '12' }),
+    billRow(other, { total: 'all', 'line:Gas': 5 }),
+  ]);
+  expect(stderr.match(/^line .*?(?=: )/gm).sort()).toEqual([
+    'line 2, column customerNo',
+    'line 2, column dueDate',
+    'line 2, column total',
+    'line 3, column line:Gas',
+    'line 3, column openReading',
+    'line 4, column customerNo',
+    'line 5, column total',
+  ]);
+});
+
 describe('over a self bill', () => {
   async function givenPaidSelfBill() {
     const account = await givenAccount(backend);

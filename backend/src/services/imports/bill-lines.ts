@@ -13,7 +13,7 @@ const EARLIER_DUES = [
   /(brought|carr(y|ied)|balance).?f(orwar|w)d|\b[bc][/.]f\b/i,
 ];
 // A charge worked out from earlier dues is still a charge of this period.
-const CHARGE_ON_DUES = /interest|surcharge|penalty|\bfee|\blate|વ્યાજ|ब्याज/i;
+const CHARGE_ON_DUES = /interest|surcharge|penalty|\bfee|\blate|delay|\b[dl]p[cs]\b|વ્યાજ|ब्याज/i;
 const TAX = /\b(vat|[csi]?gst|tax|cess)\b/i;
 
 const natureOf = remembering((label) => ({

@@ -1,4 +1,5 @@
 import { daysBetween, type IsoDate } from '@neeljyot/domain/dates';
+import { LARGEST_READING } from '@neeljyot/domain/meter';
 import { SCM_DECIMALS } from '@neeljyot/domain/rates';
 
 import * as cell from '../tables/cells';
@@ -17,7 +18,7 @@ const columns = {
   dueDate: cell.date,
   openReading: cell.reading,
   closeReading: cell.reading,
-  scm: cell.number({ min: 0, max: 999_999_999, decimals: SCM_DECIMALS }),
+  scm: cell.number({ min: -LARGEST_READING, max: LARGEST_READING, decimals: SCM_DECIMALS }),
   total: cell.money,
   lines: { prefix: 'line', cell: cell.optional(cell.money) },
 };
@@ -86,7 +87,7 @@ const BILLED_ALREADY = `
 const TOO_MANY_FOR_ONE_ACCOUNT = `
   select min(line), 'customerNo',
     format('account %s has more than ${MOST_BILLS_AN_ACCOUNT} bills in this file', customer_no)
-  from staged group by customer_no having count(*) > ${MOST_BILLS_AN_ACCOUNT}`;
+  from staged group by customer_no having count(customer_no) > ${MOST_BILLS_AN_ACCOUNT}`;
 
 const BILLED_TWICE_IN_FILE = `
   with sibling as materialized (
@@ -118,6 +119,7 @@ export const billsImport = tableImport({
   checkRow(bill, fault, today) {
     checkDates(bill, fault, today);
     settleLines(bill, fault);
+    if (bill.scm < 0 && bill.total >= 0) fault('scm', 'only a credit note can give gas back');
   },
   checkSql: [
     UNKNOWN_ACCOUNT,

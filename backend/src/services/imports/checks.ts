@@ -6,7 +6,8 @@ import { sqlName } from './staging';
 
 export const UNKNOWN_ACCOUNT = `
   select line, 'customerNo', format('there is no account %s. Import accounts first', customer_no)
-  from staged s where not exists (select from accounts where customer_no = s.customer_no)`;
+  from staged s where customer_no is not null
+    and not exists (select from accounts where customer_no = s.customer_no)`;
 
 const sqlNames = (names: readonly string[], table = 'staged') =>
   names.map((name) => `${table}.${sqlName(name)}`).join(', ');

@@ -49,6 +49,12 @@ function milestones(tell: (rows: number) => void) {
   };
 }
 
+/** As NaN breaks no rule in code, null breaks none in SQL. */
+const withUnreadAsNull = (row: Record<string, unknown>) =>
+  Object.fromEntries(
+    Object.entries(row).map(([name, value]) => [name, Number.isNaN(value) ? null : value]),
+  );
+
 async function* checkedChunks<Shape extends Columns>(
   table: Table<Shape>,
   { checkRow }: TableKind<Shape>,
@@ -60,7 +66,7 @@ async function* checkedChunks<Shape extends Columns>(
     for (const row of rows)
       checkRow?.(row, (column, cause) => table.faults.add({ line: row.line, column, cause }), day);
     advance(rows.length);
-    yield rows;
+    yield table.faults.count > 0 ? rows.map(withUnreadAsNull) : rows;
   }
 }
 
@@ -87,7 +93,7 @@ async function checkWhole<Shape extends Columns>(
   connection: PoolClient,
 ): Promise<Span[]> {
   const { columns, batchBy = 'line', checkSql = [], checkBatch } = kind;
-  const table = new Table(run.path, columns);
+  const table = new Table(run.path, columns, kind.key);
   const { faults } = table;
   await stage(connection, columns, checkedChunks(table, kind, run, today(ctx)));
   await indexStaged(connection, batchBy, kind.key);

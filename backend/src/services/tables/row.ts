@@ -1,5 +1,5 @@
 import { Misread, type Cell } from './cell';
-import { quoted, type Fault } from './faults';
+import { quoted, type Fault, type Faults } from './faults';
 import type { RawRow } from './files';
 import { NOT_UTF8, UNDECODED, type Columns, type Field, type Header } from './header';
 
@@ -18,6 +18,9 @@ const NO_VALUE = /^([-–—]|n\/a|null)?$/i;
 const SPREADSHEET_ERROR = /^#(#+|N\/A|[A-Z/0]+[!?])$/;
 const THOUSANDS_OR_DECIMALS = /^\d{1,3},\d{3}$/;
 const TOTAL = /^(grand |sub.?)?totals?:?$/i;
+
+/** Stands for a value that could not be read. No comparison with it holds, so it breaks no rule. */
+const UNREAD = NaN;
 
 const EMPTY = new Misread('it is empty');
 const TOO_WIDE =
@@ -56,26 +59,33 @@ function isFurniture(cells: string[], faults: Fault[], { headings }: Header): bo
   return headings.every((heading, position) => heading === cells[position]?.trim());
 }
 
-/** The row's values, or all that is wrong with it. A row that holds no record has neither. */
-export function readRow(raw: RawRow, header: Header): Record<string, unknown> | Fault[] {
-  const { line, cells, damage } = raw;
-  if (damage) return [{ line, cause: damage }];
-  if (line <= header.line) return [];
-  if (overflows(cells, header)) return [{ line, cause: TOO_WIDE }];
+/** The row's values, with all that is wrong with it added to `all`. Null where it has no record. */
+export function readRow(raw: RawRow, header: Header, all: Faults): Record<string, unknown> | null {
+  const { line, cells } = raw;
+  if (line <= header.line && !raw.damage) return null;
+  const damage = raw.damage ?? (overflows(cells, header) && TOO_WIDE);
+  if (damage) {
+    all.add({ line, cause: damage });
+    return null;
+  }
 
   const faults: Fault[] = [];
   const row: Record<string, unknown> = { ...header.blankRow };
   row.line = line;
   for (const field of header.fields) {
     const { name, label, title } = field;
-    const value = readCell(field, raw);
-    if (value instanceof Misread) faults.push({ line, column: title, cause: value.cause });
-    else if (label === undefined) row[name] = value;
+    let value = readCell(field, raw);
+    if (value instanceof Misread) {
+      faults.push({ line, column: title, cause: value.cause });
+      value = UNREAD;
+    }
+    if (label === undefined) row[name] = value;
     else {
       const amounts = (row[name] ??= []) as Labelled[];
-      if (value) amounts.push({ label, amount: value as number });
+      if (value !== null && value !== 0) amounts.push({ label, amount: value as number });
     }
   }
-  if (faults.length === 0) return row;
-  return isFurniture(cells, faults, header) ? [] : faults;
+  if (faults.length > 0 && isFurniture(cells, faults, header)) return null;
+  for (const fault of faults) all.add(fault);
+  return row;
 }

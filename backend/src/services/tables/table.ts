@@ -22,8 +22,9 @@ async function* rawRows(path: string, columns: Columns): AsyncGenerator<RawRow[]
 }
 
 /**
- * A CSV or xlsx file, read as typed rows. A row that cannot be read is left out and noted in
- * `faults`, so end with `faults.refuseIfAny()`.
+ * A CSV or xlsx file, read as typed rows. What cannot be read is noted in `faults`, so end with
+ * `faults.refuseIfAny()`. Such a row is still given if its `key` was read, with NaN for the rest,
+ * so that its other faults are found too.
  */
 export class Table<Shape extends Columns> {
   readonly faults = new Faults();
@@ -32,6 +33,7 @@ export class Table<Shape extends Columns> {
   constructor(
     private readonly path: string,
     readonly columns: Shape,
+    private readonly key: readonly string[] = Object.keys(columns),
   ) {}
 
   get ignoredColumns(): string[] {
@@ -57,10 +59,15 @@ export class Table<Shape extends Columns> {
   private readRows(raw: RawRow[], header: Header): RowOf<Shape>[] {
     const rows: RowOf<Shape>[] = [];
     for (const cells of raw) {
-      const row = readRow(cells, header);
-      if (Array.isArray(row)) for (const fault of row) this.faults.add(fault);
-      else rows.push(row as RowOf<Shape>);
+      const before = this.faults.count;
+      const row = readRow(cells, header, this.faults);
+      if (row && (this.faults.count === before || this.hasKey(row))) rows.push(row as RowOf<Shape>);
     }
     return rows;
+  }
+
+  private hasKey(row: Record<string, unknown>): boolean {
+    const values = this.key.map((name) => row[name]);
+    return values.some((value) => value !== null) && !values.some(Number.isNaN);
   }
 }
