@@ -84,3 +84,10 @@ test('a reference that a spreadsheet stripped of its zeros is not booked again',
   expect(stderr).toMatch(/line 2, column reference: .*004512/);
   expect(await summaryOf(owner)).toMatchObject({ outstanding: 0 });
 });
+
+test('a reference in wide letters, other digits or with an invisible mark is booked once', async () => {
+  const { account, owner } = await givenHousehold(backend);
+  for (const reference of ['UTR-70', 'ＵＴＲ－７０', 'UTR-૭૦', 'UTR-\u200B70'])
+    expect((await importPayments([paymentRow(account, { reference })])).exitCode).toBe(0);
+  expect((await summaryOf(owner)).outstanding).toBe(0);
+});

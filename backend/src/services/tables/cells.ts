@@ -3,7 +3,7 @@ import { countCharacters, parseEmail } from '@neeljyot/domain/contracts/fields';
 import type { IsoDate } from '@neeljyot/domain/dates';
 import { LARGEST_READING } from '@neeljyot/domain/meter';
 import { formatMoney, parseRupees, type Paise } from '@neeljyot/domain/money';
-import { compactDigits, formatNumber, parseScaled } from '@neeljyot/domain/numbers';
+import { compactDigits, formatNumber, parseScaled, toLatinDigits } from '@neeljyot/domain/numbers';
 
 import { Misread, type Cell } from './cell';
 import { readDate } from './dates';
@@ -46,10 +46,16 @@ export function text(longest: number): Cell<string> {
 
 const shortText = text(64);
 
-/** A bill number, reference or code, in which every character counts. */
+/** A bill number, reference or code. Two that a reader cannot tell apart are the same one. */
 export const identifier: Cell<string> = {
   sqlType: 'text',
-  read: (written) => (SCIENTIFIC.test(written) ? SHORTENED : shortText.read(written)),
+  read(written) {
+    const plain = toLatinDigits(written.normalize('NFKC'))
+      .replace(/\p{Cf}/gu, '')
+      .trim();
+    if (!plain) return new Misread('is empty');
+    return SCIENTIFIC.test(plain) ? SHORTENED : shortText.read(plain);
+  },
 };
 
 // Digits that have been a spreadsheet's number come back as 5,001,234,567 or 5001234567.0.
