@@ -2,7 +2,8 @@ import { beforeAll, expect, test } from 'vitest';
 
 import * as given from '../support/given';
 import { givenLivedInAccount, givenLivedInRates } from '../support/lived-in';
-import { office } from '../support/office';
+import { office, officeImport } from '../support/office';
+import { accountRow } from '../support/office-rows';
 import { pay } from '../support/paying';
 import { useBackend } from './use-backend';
 
@@ -72,6 +73,20 @@ test("a sale waits for the seller's dues, unless the buyer takes them over", asy
   expect((await (await linkedBy(mobile, account)).get('/accounts')).body).toMatchObject([
     { name: 'Meena Desai', outstanding: 1617, unpaidBills: [], pendingPayment: null },
   ]);
+});
+
+test("an accounts file from before the sale does not bring the seller's name back", async () => {
+  const seller = accountRow();
+  const mobile = given.newMobile();
+  await officeImport(backend, 'accounts', [seller]);
+  await sell(seller, mobile);
+  const buyer = await linkedBy(mobile, seller);
+
+  await officeImport(backend, 'accounts', [seller]);
+  expect((await buyer.get('/accounts')).body).toMatchObject([{ name: 'Meena Desai' }]);
+  const caughtUp = { ...seller, name: 'Meena R Desai', registeredMobile: mobile };
+  await officeImport(backend, 'accounts', [caughtUp]);
+  expect((await buyer.get('/accounts')).body).toMatchObject([{ name: 'Meena R Desai' }]);
 });
 
 test('a sale waits until the office has decided a paid request', async () => {

@@ -26,9 +26,13 @@ const METER_MOVES_ON = `
 const seed = (column: string) =>
   `case when ${METER_MOVES_ON} then excluded.${column} else a.${column} end`;
 
+/** Until the billing system hears of a sale, its row has the seller's mobile and name. */
+const IS_SELLERS_ROW = `
+  a.records_from > 'epoch' and excluded.imported_mobile = any (a.replaced_contacts)`;
+
 const NEW_VALUES = {
   segment: 'excluded.segment',
-  name: 'excluded.name',
+  name: `case when ${IS_SELLERS_ROW} then a.name else excluded.name end`,
   address: 'excluded.address',
   area_code: 'excluded.area_code',
   cycle_months: 'excluded.cycle_months',
