@@ -116,3 +116,15 @@ test('one illegal row refuses the whole file', async () => {
   expect(stderr).toMatch(/line 3: .* Allowed: cancelled/);
   expect((await good.current()).status).toBe('submitted');
 });
+
+test('a file may tell of a visit that is over, and nobody is told to expect it', async () => {
+  const { account, reference, current } = await givenSubmittedRequest(backend);
+  backend.clock.set('2027-01-15T06:30:00Z');
+  const visit = `${reference},scheduled,,2027-01-14`;
+  expect((await load([visit])).stderr).toContain('2027-01-14 has passed');
+
+  expect((await load([visit, `${reference},completed,,`])).stdout).toContain('2 moved');
+  await backend.runJobs();
+  expect(await current()).toMatchObject({ status: 'completed', visitDate: '2027-01-14' });
+  expect(JSON.stringify(backend.outbox.sentTo(account.registeredMobile))).not.toContain(reference);
+});

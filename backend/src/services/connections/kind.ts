@@ -1,5 +1,6 @@
 import { CONNECTION_COURSE } from '@neeljyot/domain/tracking';
 
+import { today } from '../../context';
 import { statement } from '../../db/statement';
 import { queueMessage, type Recipient } from '../messages';
 import { trackedKind } from '../tracking/kind';
@@ -16,6 +17,7 @@ export const connectionKind = trackedKind({
   table: 'connection_requests',
   columns: { topic: 'segment' },
   async afterMove(tx, { id, reference, history, status: before }, { status, date }) {
+    if (date !== null && date < today(tx)) return;
     const isNewDay = date !== null && date !== history.findLast((entry) => entry.date)?.date;
     if (status === before && !isNewDay) return;
     const [applicant] = await selectApplicant(tx, id);

@@ -9,6 +9,11 @@ import { tableImport } from './table-import';
 
 const referencesOf = (rows: Order[]) => rows.map(({ reference }) => reference);
 
+function asOrders<Row extends Order>(rows: Row[]): Row[] {
+  const last = new Map(rows.map((row) => [row.reference, row]));
+  return rows.map((row) => ({ ...row, isOvertaken: row !== last.get(row.reference) }));
+}
+
 /**
  * Moves the matter in memory, so that the file's next row about it starts from there.
  * A row that is anywhere in the history is no move: an old file must not undo a newer one.
@@ -38,7 +43,7 @@ export const statusesImport = tableImport({
   async checkBatch(ctx, rows) {
     const matters = await findMatters(ctx, referencesOf(rows));
     const faults: Fault[] = [];
-    for (const row of rows) {
+    for (const row of asOrders(rows)) {
       try {
         await advance(ctx, matterFor(matters, row), row);
       } catch (error) {
@@ -52,7 +57,7 @@ export const statusesImport = tableImport({
   async write(ctx, batch, summary) {
     const rows = await batch.rows();
     await withMattersLocked(ctx, referencesOf(rows), async (tx, matters) => {
-      for (const row of rows) {
+      for (const row of asOrders(rows)) {
         const move = await advance(tx, matterFor(matters, row), row, makeMove);
         summary.count(move ? 'moved' : 'unchanged');
       }

@@ -2,7 +2,7 @@ import type { IsoDate } from '@neeljyot/domain/dates';
 import { REQUEST_COURSE } from '@neeljyot/domain/tracking';
 import type { RequestType } from '@neeljyot/domain/vocabulary';
 
-import type { Context } from '../../context';
+import { today, type Context } from '../../context';
 import { statement } from '../../db/statement';
 import { queueMessage, type Recipient } from '../messages';
 import { trackedKind, type Matter } from '../tracking/kind';
@@ -20,7 +20,8 @@ const setVisitDate = statement<[id: string, date: IsoDate], Recipient>(`
 
 async function planVisit(tx: Context, { id, reference }: Matter, date: IsoDate) {
   const [household] = await setVisitDate(tx, id, date);
-  if (household) await queueMessage(tx, household, visitMessage(reference, date));
+  if (household && date >= today(tx))
+    await queueMessage(tx, household, visitMessage(reference, date));
 }
 
 export const requestKind = trackedKind({

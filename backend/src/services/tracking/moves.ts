@@ -14,6 +14,8 @@ export interface Order {
   status: string;
   note?: string | null;
   date?: IsoDate | null;
+  /** A later row of its file moves the matter on, so its day may have passed. */
+  isOvertaken?: boolean;
 }
 
 const FURTHEST_VISIT_DAYS = 365;
@@ -30,8 +32,8 @@ export const repeats = ({ kind }: KnownMatter, { status, note, date }: Order, en
   (!note || note === entry.note) &&
   (!date || date === entry.date || !kind.course.dated?.includes(status));
 
-function checkVisitDay(ctx: Context, date: IsoDate) {
-  if (date < today(ctx))
+function checkVisitDay(ctx: Context, date: IsoDate, { isOvertaken }: Order) {
+  if (date < today(ctx) && !isOvertaken)
     throw officeRefusal(`${date} has passed. Give a later date for the visit.`);
   if (date > addDays(today(ctx), FURTHEST_VISIT_DAYS))
     throw officeRefusal(`${date} is more than a year away. Check the date of the visit.`);
@@ -50,7 +52,7 @@ export async function planMove(ctx: Context, matter: KnownMatter, order: Order):
     throw officeRefusal(`Add a note that tells the customer why ${reference} is ${status}.`);
 
   const date = kind.course.dated?.includes(status) ? (order.date ?? matter.usualDate) : null;
-  if (date) checkVisitDay(ctx, date);
+  if (date) checkVisitDay(ctx, date, order);
   const move = { status, note: order.note ?? '', date };
   await kind.check?.(ctx, matter, move);
   return move;
