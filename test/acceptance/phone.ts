@@ -48,6 +48,13 @@ export class Phone {
     await this.page.goto(process.env.APP_URL + at);
   }
 
+  /** No skeleton is showing, and no call is under way. */
+  async untilLoaded() {
+    const pending = async () =>
+      (await this.page.getByRole('progressbar').count()) + this.unanswered.size;
+    await expect.poll(pending, { intervals: [25] }).toBe(0);
+  }
+
   /** Waits for calls under way first, since a jump of the clock would time them out. */
   async letTimePass(milliseconds: number) {
     await expect.poll(() => this.unanswered.size).toBe(0);
