@@ -198,10 +198,14 @@ describe('a bill that did not read the meter', () => {
     ['an extra charge at the opening reading', ['2026-11-01', '2026-12-31'], [1170, 1170], 100],
     ['a fee dated after the last bill', ['2027-01-04', '2027-01-04'], [0, 0], 100],
     ['a credit note dated after the last bill', ['2027-01-04', '2027-01-04'], [1170, 1170], -100],
-  ])('does not have its gas billed again: %s', async (_, days, readings, total) => {
+  ])('changes nothing on the next self bill: %s', async (_, days, readings, total) => {
     const home = await givenMeter(backend);
     expect((await importBill(home, days, readings, { total })).stdout).toContain('1 added');
-    expect((await home.estimate(1220)).body).toMatchObject({ openReading: 1200, scm: 20 });
+    expect((await home.estimate(1220)).body).toMatchObject({
+      periodFrom: '2027-01-01',
+      scm: 20,
+      total: 1092,
+    });
   });
 
   test('leaves a meter change still to be billed', async () => {

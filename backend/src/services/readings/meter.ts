@@ -25,13 +25,16 @@ interface Facts extends BillingState {
 
 const LIVE_BILLS = 'from bills b where b.customer_no = a.customer_no and b.voided_at is null';
 
+/** A bill for gas, or for days without any. A fee or a credit note leaves its days unbilled. */
+const IS_FOR_SUPPLY = `(b.scm > 0 or b.total >= 0 and b.close_reading = ${BILLED_READING})`;
+
 // A self bill that the office voided gives its period's turn back. One that was replaced does not.
 const selectFacts = gatheredRead<[customerNo: string], Facts>(
   ['text'],
   `
   select a.segment, a.cycle_months as "cycleMonths", a.seed_reading_on as "seedReadingOn",
     ${BILLED_READING} as "billedReading", ${LAST_READING} as "lastReading",
-    (select max(period_to) ${LIVE_BILLS}) as "billedTo",
+    (select max(period_to) ${LIVE_BILLS} and ${IS_FOR_SUPPLY}) as "billedTo",
     own.id as "lastSelfBillId", own.issued_on as "lastSelfBillOn",
     to_json(array(
       select json_build_object('id', id, 'changedOn', changed_on,
