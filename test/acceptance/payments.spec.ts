@@ -75,6 +75,25 @@ test('closing the page can be resumed, and a failure is reported and retried', a
   await expect(phone.heading('Payment received')).toBeVisible();
 });
 
+test('a page that was left unused does not stay on Home once the payer has paid afresh', async ({
+  phone,
+  backend,
+}) => {
+  await phone.launch({ as: (await given.givenHousehold(backend)).owner });
+  await phone.tap(PAY);
+  await phone.fill('Amount to pay', '100');
+  await (await phone.openPaymentPage('Pay ₹100.00')).close();
+  await phone.tap('Not now');
+  await expect(phone.button(/Payment not finished/)).toBeVisible();
+
+  await phone.tap(PAY);
+  await phone.pay(PAY);
+  await expect(phone.heading('Payment received')).toBeVisible();
+  await phone.tap('Done');
+  await expect(phone.text('No dues')).toBeVisible();
+  await expect(phone.button(/Payment not/)).toBeHidden();
+});
+
 test('a pending payment replaces Pay, and is asked about after 30 seconds', async ({
   phone,
   backend,

@@ -4,11 +4,17 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
+import { paymentQuery } from '@/hooks/payments/payment-query';
 import { useServices } from '@/hooks/use-services';
 import { call } from '@/lib/api/client';
 import { hasCode } from '@/lib/api/errors';
-import { refreshUserData } from '@/lib/query/client';
-import { markPageOpen, rememberPayment } from '@/stores/open-payments';
+import { queryClient, refreshUserData } from '@/lib/query/client';
+import {
+  forgetPayment,
+  markPageOpen,
+  rememberPayment,
+  useOpenPayments,
+} from '@/stores/open-payments';
 
 type PaymentOrder = RequestOf<typeof startPayment>['body'];
 
@@ -21,6 +27,16 @@ export function useOpenPaymentPage() {
     await refreshUserData();
     markPageOpen(null);
   };
+}
+
+/** Left on Home, an earlier try would say "Payment not made" beside a bill that is paid. */
+function forgetEarlierTries({ customerNo, serviceRequestId }: PaymentOrder) {
+  for (const id of useOpenPayments.getState().ids) {
+    const tried = queryClient.getQueryData(paymentQuery(id).queryKey);
+    const isForSame =
+      tried?.customerNo === customerNo && tried.serviceRequestId === (serviceRequestId ?? null);
+    if (isForSame && (tried.status === 'initiated' || tried.status === 'failed')) forgetPayment(id);
+  }
 }
 
 /** From the tap on Pay to the provider's page, with the result screen waiting behind it. */
@@ -37,6 +53,7 @@ export function useStartPayment(showResult: (href: `/payments/${string}`) => voi
 
       const { id, redirectUrl } = await call(startPayment, { body: order, idempotencyKey });
       keys.current.delete(intent);
+      forgetEarlierTries(order);
       await rememberPayment(id);
       void openPage(id, redirectUrl);
       showResult(`/payments/${id}`);
