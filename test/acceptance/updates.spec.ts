@@ -1,3 +1,4 @@
+import { givenAccount, givenBill, givenLink } from '../support/given';
 import { office, officeImport } from '../support/office';
 import { billRow } from '../support/office-rows';
 import { givenFees, givenSubmittedRequest } from '../support/requests';
@@ -32,6 +33,26 @@ test('news comes as a toast that opens its subject, and stays in the list', asyn
   await expect(phone.text('New')).toHaveCount(2);
   await phone.tap('Mark all as read');
   await expect(phone.text('New')).toHaveCount(0);
+});
+
+test('someone with several accounts hears which one had its bill cancelled', async ({
+  phone,
+  backend,
+}) => {
+  const { owner } = await openHomeWithRequest(phone, backend);
+  const shop = await givenAccount(backend, { address: '4 Station Road, Navsari' });
+  const { billNo } = await givenBill(backend, shop);
+  await givenLink(backend, owner, shop);
+  await phone.restart();
+  await expect(phone.button('Pay ₹1,617.00')).toBeVisible();
+  await phone.letTimePass(1);
+
+  await office(backend, 'void', billNo);
+  await phone.letTimePass(A_FEW_SECONDS);
+  await phone.tap(/Your bill of ₹1,617.00 was cancelled.*4 Station Road/);
+  await phone.tap('See what is due now');
+  await expect(phone.heading('4 Station Road')).toBeVisible();
+  await expect(phone.text('No dues')).toBeVisible();
 });
 
 test('with notifications off nothing is asked or delivered, until they are on again', async ({

@@ -1,4 +1,3 @@
-import type { Update } from '@neeljyot/domain/contracts/updates';
 import { useQuery } from '@tanstack/react-query';
 
 import { Loaded } from '@/components/shell/Loaded';
@@ -6,23 +5,16 @@ import { ListScreen } from '@/components/shell/Screen';
 import { SendButton } from '@/components/shell/SendButton';
 import { Message } from '@/components/ui/Message';
 import { UpdateCard } from '@/components/updates/UpdateCard';
-import { useAccountWords } from '@/hooks/accounts/use-account-words';
-import { useAccounts } from '@/hooks/accounts/use-accounts';
+import { useUpdatePlace } from '@/hooks/updates/use-update-words';
 import { updatesQuery, useReadUpdates } from '@/hooks/updates/use-updates';
 import { useWords } from '@/hooks/use-words';
 
 export default function UpdatesScreen() {
   const { t } = useWords();
-  const { placeOf } = useAccountWords();
-  const accounts = useAccounts().data ?? [];
+  const placeFor = useUpdatePlace();
   const query = useQuery(updatesQuery);
   const { markRead, open, isMarking } = useReadUpdates();
   const updates = query.data ?? [];
-
-  const placeFor = ({ customerNo }: Update) => {
-    const account = accounts.find((each) => each.customerNo === customerNo);
-    return account && accounts.length > 1 ? placeOf(account) : undefined;
-  };
 
   return (
     <ListScreen

@@ -10,7 +10,7 @@ import { showNews } from '@/lib/toast';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
-import { useUpdateWords } from './use-update-words';
+import { useUpdatePlace, useUpdateWords } from './use-update-words';
 import { subjectOf, useReadUpdates } from './use-updates';
 
 /** Keeps the push channel registered while someone is signed in and wants it, and heeds it. */
@@ -21,6 +21,7 @@ export function usePushMessages(): void {
   const isWanted = usePreferences(({ notificationsOn }) => notificationsOn);
   const screen = usePathname();
   const wordsFor = useUpdateWords();
+  const placeFor = useUpdatePlace();
   const { markRead, open } = useReadUpdates();
   const isOnScreen = (update: Update) => subjectOf(update).split('?')[0] === screen;
 
@@ -32,7 +33,7 @@ export function usePushMessages(): void {
     const [latest] = unseen;
     if (!latest) return;
     if (unseen.every(({ subjectId }) => subjectId === latest.subjectId))
-      showNews(wordsFor(latest), () => open(latest));
+      showNews([wordsFor(latest), placeFor(latest)].filter(Boolean).join('\n'), () => open(latest));
     else
       showNews(t('updates.several', { number: unseen.length }), () => router.navigate('/updates'));
   });

@@ -1,7 +1,19 @@
 import type { Update } from '@neeljyot/domain/contracts/updates';
 import { formatMoney } from '@neeljyot/domain/money';
 
+import { useAccountWords } from '@/hooks/accounts/use-account-words';
+import { useAccounts } from '@/hooks/accounts/use-accounts';
 import { useWords } from '@/hooks/use-words';
+
+/** Which account an update is about, for someone who has several. */
+export function useUpdatePlace() {
+  const { placeOf } = useAccountWords();
+  const accounts = useAccounts().data ?? [];
+  return ({ customerNo }: Update) => {
+    const account = accounts.find((each) => each.customerNo === customerNo);
+    return account && accounts.length > 1 ? placeOf(account) : undefined;
+  };
+}
 
 /** An update as one sentence, for its toast and for the list. */
 export function useUpdateWords() {
