@@ -31,6 +31,7 @@ export const cachedFiles: FileStore = {
     link.click();
   },
   folders: async () => [...new Set((await savedPaths()).map((path) => path.replace(/\/.*/, '')))],
+  list: async (folder) => (await savedPaths()).filter((path) => path.startsWith(`${folder}/`)),
   async remove(path) {
     const doomed = (await savedPaths()).filter((saved) => `${saved}/`.startsWith(`${path}/`));
     for (const saved of doomed) await (await open()).delete(urlOf(saved));

@@ -52,6 +52,15 @@ export const statementFile = (
 const pathOf = ({ folder, name, format }: Issued, language: Language) =>
   `${folder}/neeljyot-${name.replace(/\W/g, '-')}-${language}.${format}`;
 
+/** Enough for History's two years of monthly bills, receipts and statements. */
+const MOST_KEPT_IN_A_FOLDER = 60;
+
+/** Photos share the folder and stay, since a draft's cannot be fetched again. */
+async function dropOldest(files: FileStore, folder: string) {
+  const documents = (await files.list(folder)).filter((path) => /\.(pdf|csv)$/.test(path));
+  for (const path of documents.slice(0, -MOST_KEPT_IN_A_FOLDER)) await files.remove(path);
+}
+
 /**
  * Fetches and saves a document, since what it says changes with every payment. When the server
  * cannot be reached it gives a saved copy instead, in another language if there is no other.
@@ -65,7 +74,9 @@ export async function obtain(files: FileStore, document: Issued, language: Langu
     if (String.fromCharCode(...bytes.slice(0, firstBytes.length)) !== firstBytes)
       throw offlineError();
     const path = pathOf(document, language);
-    return { path, mimeType, uri: await files.save(path, bytes, mimeType), isFresh: true };
+    const uri = await files.save(path, bytes, mimeType);
+    await dropOldest(files, document.folder);
+    return { path, mimeType, uri, isFresh: true };
   } catch (error) {
     for (const path of [language, ...LANGUAGES].map((each) => pathOf(document, each))) {
       if (isWithheld(error)) await files.remove(path);

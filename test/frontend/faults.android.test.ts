@@ -8,6 +8,22 @@ import { device, kill, launch, launchSignedIn, letTimePass, screen, tap, type } 
 const BILL = `/accounts/${the.CUSTOMER_NO}/bills/${the.bill.id}`;
 const WELCOME = 'Without signing in';
 
+test('the oldest of an account’s 60 documents makes way for a new one, and no photo does', async () => {
+  await launchSignedIn(BILL);
+  const { files } = device.disk;
+  const saved = (name) => `file:///documents/private/account-${the.CUSTOMER_NO}/${name}`;
+  files.set(saved('draft.jpg'), the.JPEG);
+  for (let age = 60; age > 0; age--) files.set(saved(`${age}.pdf`), the.PDF);
+
+  await tap('Download PDF');
+  expect(files.size).toBe(61);
+  expect(['draft.jpg', '60.pdf', '59.pdf'].map((name) => files.has(saved(name)))).toEqual([
+    true,
+    false,
+    true,
+  ]);
+});
+
 describe('the server', () => {
   test('429: Quick Pay shows the server’s words, and no name', async () => {
     await launch('/quick-pay');

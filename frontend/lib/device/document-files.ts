@@ -29,6 +29,12 @@ export const documentFiles: FileStore = {
           .list()
           .map(({ name }) => name)
       : [],
+  list: async (folder) =>
+    new Directory(root(), folder)
+      .list()
+      .filter((entry) => entry instanceof File)
+      .sort((a, b) => (a.modificationTime ?? 0) - (b.modificationTime ?? 0))
+      .map(({ name }) => `${folder}/${name}`),
   async remove(path) {
     const entry = path.includes('/') ? fileAt(path) : new Directory(root(), path);
     if (entry.exists) entry.delete();

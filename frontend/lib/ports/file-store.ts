@@ -7,6 +7,8 @@ export interface FileStore {
   read(path: string): Promise<Uint8Array<ArrayBuffer>>;
   share(path: string, mimeType: string): Promise<void>;
   folders(): Promise<string[]>;
+  /** The paths of a folder's files, in the order that they were last saved. */
+  list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
   /** Removes a copy that the camera or a library left in the app's cache, where no wipe looks. */

@@ -21,6 +21,9 @@ class Entry {
   get exists() {
     return filesUnder(this.uri).length > 0;
   }
+  get modificationTime() {
+    return [...device.disk.files.keys()].indexOf(this.uri);
+  }
   validatePath() {}
   create() {}
   write(bytes: Uint8Array) {
@@ -33,8 +36,11 @@ class Entry {
     for (const file of filesUnder(this.uri)) device.disk.files.delete(file);
   }
   listAsRecords() {
-    const folders = filesUnder(this.uri).map((file) => file.replace(/[^/]+$/, ''));
-    return [...new Set(folders)].map((uri) => ({ uri, isDirectory: true }));
+    const depth = this.uri.replace(/\/?$/, '/').length;
+    const entries = filesUnder(this.uri).map(
+      (file) => file.slice(0, file.indexOf('/', depth) + 1) || file,
+    );
+    return [...new Set(entries)].sort().map((uri) => ({ uri, isDirectory: uri.endsWith('/') }));
   }
 }
 
