@@ -18,6 +18,27 @@ const backend = useBackend();
 const parseCsv = (text: string) => Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 const record = async () => parseCsv((await office(backend, 'export', 'actions')).stdout).slice(1);
 
+test('the clerk’s index names every command, kind and option that --help does', async () => {
+  const page = await readFile(new URL('../../docs/back-office.md', import.meta.url), 'utf8');
+  const index = page.slice(0, page.indexOf('## How an import runs'));
+  const named = new Set(
+    index
+      .match(/`[^`\n]+`/g)
+      .join()
+      .match(/[\w-]+/g),
+  );
+  const unnamed = [];
+  async function walk(...path) {
+    const { stdout } = await office(backend, ...path, '--help');
+    for (const word of stdout.split('Options:')[1].match(/(?<=^ {2})(?!help|-h)[\w-]+/gm) ?? []) {
+      if (!named.has(word)) unnamed.push([...path, word].join(' '));
+      if (!word.startsWith('-')) await walk(...path, word);
+    }
+  }
+  await walk();
+  expect(unnamed).toEqual([]);
+});
+
 test('the real command needs only DATABASE_URL, migrates, and exits 1 on a refusal', async () => {
   const name = `neeljyot_test_${randomBytes(6).toString('hex')}`;
   onTestFinished(() => dropDatabase(name));
