@@ -2,7 +2,7 @@
 import { device } from './device';
 import { sendRequestOn } from './network';
 
-export const SAFE_AREA = {
+const SAFE_AREA = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
