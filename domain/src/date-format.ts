@@ -7,13 +7,13 @@ import { parseISO } from 'date-fns/parseISO';
 import { indianWallTime, type IsoDate } from './dates';
 import type { Language } from './language';
 
-// A locale gives only the words: the patterns below fix the order.
-const LOCALES = { en: enUS, gu, hi };
+// A locale gives only the words: the patterns below fix the order. The app loads one only.
+const LOCALES = { en: () => enUS, gu: () => gu, hi: () => hi };
 
 /** Dates in one language, always as they are in India, whatever zone the device is in. */
 export function dateFormats(language: Language) {
   const write = (wallTime: string, pattern: string) =>
-    format(parseISO(wallTime), pattern, { locale: LOCALES[language] });
+    format(parseISO(wallTime), pattern, { locale: LOCALES[language]() });
   const sameYear = (from: IsoDate, to: IsoDate) => from.slice(0, 4) === to.slice(0, 4);
   const sameMonth = (from: IsoDate, to: IsoDate) => from.slice(0, 7) === to.slice(0, 7);
 

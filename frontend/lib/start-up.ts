@@ -1,10 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type { Account } from '@neeljyot/domain/contracts/accounts';
+import { LANGUAGE_NAMES, pickLanguage } from '@neeljyot/domain/language';
 import { randomUUID } from 'expo-crypto';
-import { loadAsync as loadFonts } from 'expo-font';
+import { getLinkingURL, parse as parseLink } from 'expo-linking';
+import { getLocales } from 'expo-localization';
 
-import { FONT_FILES } from '@/constants/type';
+import { restoreAccounts } from '@/hooks/accounts/use-accounts';
 import { setApiUrl } from '@/lib/api/client';
 import { watchConnectivity } from '@/lib/connectivity';
+import { loadAllFonts, loadBasicFonts, loadFontsFor } from '@/lib/fonts';
 import { startTranslations } from '@/lib/i18n';
 import type { Services } from '@/lib/ports';
 import { forgetAbsentUser, forgetUser } from '@/lib/private-data';
@@ -14,16 +17,18 @@ import { useOpenPayments } from '@/stores/open-payments';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
-async function restoreSession({ tokenStore, files }: Services) {
+async function setUpNewPhone({ tokenStore }: Services) {
   // An iPhone's keychain outlives the app, so a token found on a first launch is someone else's.
-  const isFirstLaunch = usePreferences.getState().deviceId === null;
-  if (isFirstLaunch) {
-    await tokenStore.write(null).catch(() => undefined);
-    usePreferences.setState({ deviceId: randomUUID() });
-  }
-  useSession.setState({ token: await tokenStore.read().catch(() => null) });
-  if (useSession.getState().token === null) await forgetAbsentUser(files).catch(() => undefined);
+  await tokenStore.write(null).catch(() => undefined);
+  const language = pickLanguage(getLocales().map(({ languageTag }) => languageTag));
+  usePreferences.setState({ deviceId: randomUUID(), language });
+}
 
+async function restoreToken({ tokenStore }: Services) {
+  useSession.setState({ token: await tokenStore.read().catch(() => null) });
+}
+
+function watchSession({ tokenStore, files }: Services) {
   useSession.subscribe(({ token }, before) => {
     if (token === before.token) return;
     void tokenStore.write(token);
@@ -31,16 +36,40 @@ async function restoreSession({ tokenStore, files }: Services) {
   });
 }
 
-/** Everything that the first screen needs. It touches no network, and never rejects. */
-export async function startUp(apiUrl: string, services: Services): Promise<void> {
+function opensAtHome() {
+  const link = getLinkingURL();
+  return !link || !parseLink(link).path;
+}
+
+/**
+ * Everything that the first screen needs. It touches no network, and never rejects.
+ * Saved dues are shown on the way, so whatever they can do without belongs after them.
+ */
+export async function startUp(
+  apiUrl: string,
+  services: Services,
+  showDues: (accounts: Account[]) => Promise<void>,
+): Promise<void> {
+  const basicFonts = loadBasicFonts();
+  await usePreferences.persist.rehydrate();
+  if (usePreferences.getState().deviceId === null) await setUpNewPhone(services);
+  await Promise.all([restoreToken(services), startTranslations()]);
+
+  const isSignedIn = useSession.getState().token !== null;
+  const accounts = isSignedIn ? await restoreAccounts().catch(() => undefined) : undefined;
+  if (accounts && opensAtHome()) {
+    const letters = LANGUAGE_NAMES[usePreferences.getState().language] + JSON.stringify(accounts);
+    await Promise.all([basicFonts, loadFontsFor(letters)]);
+    await showDues(accounts);
+  }
+
+  const fonts = Promise.all([basicFonts, loadAllFonts()]);
   setApiUrl(apiUrl);
   watchConnectivity();
-  // The system's fonts are better than no app.
-  const fonts = loadFonts({ ...FONT_FILES, ...Ionicons.font }).catch(() => undefined);
   await Promise.all(
-    [usePreferences, useDrafts, useOpenPayments, useApplications].map(async ({ persist }) =>
-      persist.rehydrate(),
-    ),
+    [useDrafts, useOpenPayments, useApplications].map(async ({ persist }) => persist.rehydrate()),
   );
-  await Promise.all([restoreSession(services), startTranslations(), fonts]);
+  if (!isSignedIn) await forgetAbsentUser(services.files).catch(() => undefined);
+  watchSession(services);
+  await fonts;
 }

@@ -1,14 +1,12 @@
-import { LANGUAGES, pickLanguage, type Language } from '@neeljyot/domain/language';
-import { getLocales } from 'expo-localization';
+import { LANGUAGES, type Language } from '@neeljyot/domain/language';
 import * as z from 'zod';
 
 import { savedStore } from './saved-store';
 
 /** Choices that belong to the phone, and stay when a user signs out. */
 export const usePreferences = savedStore('preferences', {
-  language: z
-    .enum(LANGUAGES)
-    .catch(pickLanguage(getLocales().map(({ languageTag }) => languageTag))),
+  /** The first launch takes the phone's own. */
+  language: z.enum(LANGUAGES).catch('en'),
   /** Random, and made on the first launch. The server counts Quick Pay look-ups by it. */
   deviceId: z.string().nullable().catch(null),
   notificationsOn: z.boolean().catch(true),

@@ -84,13 +84,9 @@ export function EmergencySheet() {
   const isOpen = useOverlays(({ isEmergencyOpen }) => isEmergencyOpen);
   // Read while the sheet is still shut, so that the numbers are there the moment it opens.
   const contacts = useEmergencyContacts();
+  if (!isOpen) return null;
   return (
-    <Overlay
-      shape="sheet"
-      label={t('emergency.title')}
-      isOpen={isOpen}
-      onClose={closeEmergencySheet}
-    >
+    <Overlay shape="sheet" label={t('emergency.title')} onClose={closeEmergencySheet}>
       <SheetContent contacts={contacts} />
     </Overlay>
   );

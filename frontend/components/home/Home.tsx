@@ -1,6 +1,4 @@
 import type { Account } from '@neeljyot/domain/contracts/accounts';
-import { formatMoney } from '@neeljyot/domain/money';
-import { sum } from '@neeljyot/domain/numbers';
 import { router } from 'expo-router';
 
 import { AccountCard } from '@/components/accounts/AccountCard';
@@ -14,6 +12,7 @@ import { Stack } from '@/components/ui/Layout';
 import { Message } from '@/components/ui/Message';
 import { UpdatesBell } from '@/components/updates/UpdatesBell';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
+import { useHomeHeading } from '@/hooks/accounts/use-home-heading';
 import { useWords } from '@/hooks/use-words';
 
 const linkAccount = () => router.navigate('/link-account');
@@ -60,27 +59,11 @@ function OtherErrands() {
   );
 }
 
-function useTotalDue(accounts: Account[] = []): string | undefined {
-  const { t } = useWords();
-  if (accounts.length < 2) return undefined;
-  // One account's credit does not pay another's bill, so it is not subtracted.
-  const dues = accounts.map(({ outstanding }) => outstanding).filter((due) => due > 0);
-  if (dues.length === 0) return t('accounts.allPaid');
-  return t('accounts.totalDue', { amount: formatMoney(sum(dues)), count: dues.length });
-}
-
 export function Home() {
-  const { t } = useWords();
   const accounts = useAccounts();
-  const totalDue = useTotalDue(accounts.data);
+  const heading = useHomeHeading(accounts.data);
   return (
-    <Screen
-      isTabRoot
-      isRefreshable
-      title={t('accounts.title')}
-      subtitle={totalDue}
-      action={<UpdatesBell />}
-    >
+    <Screen isTabRoot isRefreshable {...heading} action={<UpdatesBell />}>
       <OpenPayments />
       <Invitations />
       <Loaded query={accounts}>{(list) => <AccountList accounts={list} />}</Loaded>

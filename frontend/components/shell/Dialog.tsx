@@ -16,7 +16,7 @@ export function Dialog() {
 
   const { title, body, confirmLabel, dismissLabel, isDestructive, answer } = question;
   return (
-    <Overlay isOpen shape="dialog" label={title} onClose={() => answer(false)}>
+    <Overlay shape="dialog" label={title} onClose={() => answer(false)}>
       <ScrollView contentContainerStyle={styles.content}>
         <Text role="heading" variant="heading" maxFontSizeMultiplier={1.6}>
           {title}

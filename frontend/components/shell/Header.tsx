@@ -21,17 +21,20 @@ export interface HeaderProps {
   action?: ReactNode;
 }
 
-export function Header({ title, subtitle, isTabRoot, onBack, step, action }: HeaderProps) {
+function BackButton({ onBack }: Pick<HeaderProps, 'onBack'>) {
   const { t } = useWords();
   useSystemBack(onBack);
+  return <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? goBack} />;
+}
+
+export function Header({ title, subtitle, isTabRoot, onBack, step, action }: HeaderProps) {
+  const { t } = useWords();
   const secondLine = step ? t('common.step', { number: step.number, total: step.of }) : subtitle;
 
   return (
     <Stack gap="md" style={styles.header}>
       <Inline>
-        {!isTabRoot && (
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? goBack} />
-        )}
+        {!isTabRoot && <BackButton onBack={onBack} />}
         {/* It does not scroll, so at the largest text sizes it must leave room for what does. */}
         <Stack fills>
           <Text

@@ -9,7 +9,6 @@ import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 interface Props {
   label: string;
-  isOpen: boolean;
   onClose: () => void;
   /** A sheet rises from the bottom edge; a dialog stands in the middle. */
   shape: 'sheet' | 'dialog';
@@ -17,16 +16,13 @@ interface Props {
 }
 
 /** For the root only. It is no native modal, which would cover toasts and the emergency button. */
-export function Overlay({ label, isOpen, onClose, shape, children }: Props) {
+export function Overlay({ label, onClose, shape, children }: Props) {
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 1 : 160;
   // The library measures the window, which on Android can stop short of the system's bars.
   const { height } = Dimensions.get('screen');
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+  useEffect(() => Keyboard.dismiss(), []);
 
-  if (!isOpen) return null;
   return (
     // A phone would flatten this view, and the library's zIndex would then cover the toasts.
     <View collapsable={false} style={StyleSheet.absoluteFill}>

@@ -4,10 +4,12 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/hooks/use-services';
 import { forgetAccountsOtherThan } from '@/lib/private-data';
-import { apiQuery } from '@/lib/query/api-query';
+import { apiQuery, restoreCopy } from '@/lib/query/api-query';
 import { useIsSignedIn } from '@/stores/session';
 
 const accountsQuery = apiQuery('user', listAccounts, {});
+
+export const restoreAccounts = () => restoreCopy(listAccounts, accountsQuery.queryKey);
 
 export function useAccounts() {
   return useQuery({ ...accountsQuery, enabled: useIsSignedIn() });

@@ -1,7 +1,6 @@
 import { errorBody } from '@neeljyot/domain/contracts/errors';
 import type { Contract, RequestOf, ResponseOf } from '@neeljyot/domain/contracts/route';
-import { SECOND } from '@neeljyot/domain/dates';
-import axios, { type AxiosResponse } from 'axios';
+import type { AxiosResponse } from 'axios';
 import { t } from 'i18next';
 
 import { useConnection } from '@/stores/connection';
@@ -9,11 +8,12 @@ import { usePreferences } from '@/stores/preferences';
 import { endSession, useSession } from '@/stores/session';
 
 import { ApiError, offlineError } from './errors';
+import { http } from './http';
 
-const http = axios.create({ timeout: 10 * SECOND, validateStatus: null });
+let baseURL = '';
 
 export function setApiUrl(url: string): void {
-  http.defaults.baseURL = url;
+  baseURL = url;
 }
 
 interface Parts {
@@ -41,6 +41,7 @@ async function send(contract: Contract, { params = {}, query, body, idempotencyK
   const { language, deviceId } = usePreferences.getState();
   const response = await http
     .request<unknown>({
+      baseURL,
       method: contract.method,
       url: contract.path.replace(/:(\w+)/g, (_, name: string) =>
         encodeURIComponent(params[name] ?? ''),
@@ -82,6 +83,6 @@ export async function download<C extends Contract>(contract: C, request: Request
 }
 
 export async function isServerHealthy(): Promise<boolean> {
-  const response = await http.get('/health').catch(() => null);
+  const response = await http.get('/health', { baseURL }).catch(() => null);
   return response?.status === 200;
 }

@@ -16,11 +16,16 @@ export function phoneServices(): Services {
   return {
     crashReporter: crashlyticsReporter(),
     files: documentFiles,
-    PdfView: NativePdfView,
     push: backendPushChannel(),
     tokenStore: secureTokenStore,
     MapView: configuredMap,
     openPaymentPage,
-    DatePicker: SystemDatePicker,
+    // Getters, so that their libraries are first run by a screen and not by the launch.
+    get PdfView() {
+      return NativePdfView;
+    },
+    get DatePicker() {
+      return SystemDatePicker;
+    },
   };
 }

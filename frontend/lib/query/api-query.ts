@@ -3,16 +3,25 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { queryOptions, type QueryPersister } from '@tanstack/react-query';
+import { queryOptions, type QueryKey, type QueryPersister } from '@tanstack/react-query';
+import * as z from 'zod';
 
 import { call } from '@/lib/api/client';
 
-import { CACHE_PREFIX, cacheStorage } from './saved-copies';
+import { queryClient } from './client';
+import { CACHE_PREFIX, cacheStorage, keyOf } from './saved-copies';
 
 /** Whose data it is, which decides when it is wiped: never, at sign-out, or with the account. */
 export type Scope = 'public' | 'user' | `account-${string}`;
 
 export const accountScope = (customerNo: string): Scope => `account-${customerNo}`;
+
+/** A copy that is damaged, or of an older shape, throws here and is fetched afresh. */
+function readCopy(contract: Contract, text: string) {
+  const saved = JSON.parse(text) as PersistedQuery;
+  contract.response?.encode(saved.state.data);
+  return saved;
+}
 
 function persisterFor<Data>(contract: Contract): QueryPersister<Data> {
   const { persisterFn } = experimental_createQueryPersister({
@@ -21,12 +30,7 @@ function persisterFor<Data>(contract: Contract): QueryPersister<Data> {
     // The library's own refetch leaves a failure unhandled, which would be reported as a crash.
     refetchOnRestore: false,
     storage: cacheStorage,
-    deserialize(text) {
-      const saved = JSON.parse(text) as PersistedQuery;
-      // A copy that is damaged, or of an older shape, throws here and is fetched afresh.
-      contract.response?.encode(saved.state.data);
-      return saved;
-    },
+    deserialize: (text) => readCopy(contract, text),
   });
 
   return async (ask, context, query) => {
@@ -54,4 +58,14 @@ export function apiQuery<C extends Contract>(
     queryFn: () => call(contract, request),
     persister: persisterFor(contract),
   });
+}
+
+/** Brings a saved copy into memory before any screen asks. The first that does will refresh it. */
+export async function restoreCopy<C extends Contract>(contract: C, queryKey: QueryKey) {
+  const text = await cacheStorage.getItem(keyOf(queryKey));
+  if (text === null) return undefined;
+  const { data, dataUpdatedAt } = readCopy(contract, text).state;
+  queryClient.setQueryData(queryKey, data, { updatedAt: z.number().parse(dataUpdatedAt) });
+  await queryClient.invalidateQueries({ queryKey, exact: true });
+  return data as ResponseOf<C>;
 }

@@ -1,9 +1,7 @@
 import { hashKey, QueryClient, type QueryExecuteOptions } from '@tanstack/react-query';
 
 import type { Scope } from './api-query';
-import { CACHE_PREFIX, cacheStorage } from './saved-copies';
-
-const keyOf = (queryKey: readonly unknown[]) => `${CACHE_PREFIX}-${hashKey(queryKey)}`;
+import { cacheStorage, keyOf } from './saved-copies';
 
 /** The persister writes on the next tick, and touches get their turn there too. */
 const nextTick = () => new Promise((resolve) => setTimeout(resolve));

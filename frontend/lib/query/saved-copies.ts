@@ -1,4 +1,5 @@
 import { sum } from '@neeljyot/domain/numbers';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
 
 import { storage } from '@/lib/storage';
 import { useSession } from '@/stores/session';
@@ -13,6 +14,8 @@ const MOST_BYTES_IN_A_ROW = 1_500_000;
 const ALWAYS_KEPT = ['/accounts', '/emergency'];
 
 const bytesIn = (text: string) => new TextEncoder().encode(text).length;
+
+export const keyOf = (queryKey: QueryKey) => `${CACHE_PREFIX}-${hashKey(queryKey)}`;
 
 /** A key is the prefix and the query's key, which starts with its scope and its route's path. */
 function copyAt(key: string) {

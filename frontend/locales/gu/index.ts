@@ -20,7 +20,7 @@ import settings from './settings.json';
 import updates from './updates.json';
 import welcome from './welcome.json';
 
-export default {
+export const gu = {
   accounts,
   auth,
   bills,
