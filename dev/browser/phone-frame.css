@@ -1,5 +1,6 @@
 .workbench,
 .phone {
+  position: relative;
   display: flex;
   flex: 1;
   min-width: 0;

@@ -1,6 +1,6 @@
 import { createComplaint } from '@neeljyot/domain/contracts/complaints';
 import { uploadPhoto } from '@neeljyot/domain/contracts/photos';
-import { t } from 'i18next';
+import { loadLanguages, t } from 'i18next';
 
 import * as the from '../memory-server/fixtures';
 import {
@@ -135,6 +135,7 @@ describe('counts, on an engine without Intl.PluralRules', () => {
     ['hi', ['0 खाते पर ₹5 बकाया', '1 खाते पर ₹5 बकाया', '2 खातों पर ₹5 बकाया']],
   ])('%s', async (lng, expected) => {
     await launch();
+    await loadLanguages(lng);
     expect(Intl.PluralRules).toHaveProperty('polyfill', true);
     expect([0, 1, 2].map((count) => t('accounts.totalDue', { lng, count, amount: '₹5' }))).toEqual(
       expected,
