@@ -6,6 +6,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 
 import type { ServerContext } from './context';
 import { ROUTERS } from './routers';
+import { ignoreBlanks } from './routers/support/blanks';
 import { answerError, answerErrors, answerUnparsed } from './routers/support/errors';
 import { mounter } from './routers/support/mount';
 import { addSecurityHeaders, requireTls } from './routers/support/security';
@@ -40,6 +41,7 @@ export async function buildServer(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileSerializer);
   answerErrors(app);
+  ignoreBlanks(app);
 
   // Whatever adds headers comes before whatever can refuse, so that refusals carry them too.
   addSecurityHeaders(app);
