@@ -371,6 +371,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "account_links_customer_no_index" ON "account_links" USING btree ("customer_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "account_links_one_owner" ON "account_links" USING btree ("customer_no") WHERE role = 'owner';--> statement-breakpoint
 CREATE INDEX "bills_customer_no_period_to_index" ON "bills" USING btree ("customer_no","period_to");--> statement-breakpoint
+CREATE INDEX "bills_unpaid" ON "bills" USING btree ("customer_no") WHERE voided_at is null and paid < total;--> statement-breakpoint
 CREATE INDEX "complaints_customer_no_index" ON "complaints" USING btree ("customer_no");--> statement-breakpoint
 CREATE INDEX "complaints_by_user_id_index" ON "complaints" USING btree ("by_user_id");--> statement-breakpoint
 CREATE INDEX "complaints_photo_id_index" ON "complaints" USING btree ("photo_id");--> statement-breakpoint

@@ -8,7 +8,8 @@ import type { ChargeLine } from '@neeljyot/domain/rates';
 import { today, type Context } from '../context';
 import { gatheredRead } from '../db/gather';
 import { BILL_IS_VISIBLE, OLDEST_BILL_FIRST } from './accounts/sql';
-import { lineReader, TARIFF, type Tariff } from './bills/lines';
+import { lineReader } from './bills/lines';
+import { TARIFF_KEY, tariffOf, type TariffKey } from './bills/tariff';
 
 interface Bill extends Omit<ChartedBill, 'gas' | 'charges' | 'tax'> {
   issuedOn: IsoDate;
@@ -17,7 +18,7 @@ interface Bill extends Omit<ChartedBill, 'gas' | 'charges' | 'tax'> {
 
 interface Billing {
   cycleMonths: number;
-  tariff: Tariff;
+  tariffKey: TariffKey;
   bills: Bill[];
 }
 
@@ -25,7 +26,7 @@ interface Billing {
 const billingSince = gatheredRead<[customerNo: string, day: IsoDate], Billing>(
   ['text', 'date'],
   `
-  select a.cycle_months as "cycleMonths", ${TARIFF} as tariff, coalesce((
+  select a.cycle_months as "cycleMonths", ${TARIFF_KEY} as "tariffKey", coalesce((
     select json_agg(bill) from (
       select b.id, b.bill_no as "billNo", b.period_from as "periodFrom", b.period_to as "periodTo",
         b.issued_on as "issuedOn", b.scm, b.total as amount, b.lines
@@ -60,7 +61,7 @@ export async function consumptionOf(ctx: Context, customerNo: string): Promise<B
   const [billing] = await billingSince(ctx, customerNo, since);
   if (!billing) return [];
 
-  const linesOf = lineReader(billing.tariff);
+  const linesOf = lineReader(await tariffOf(ctx, billing.tariffKey));
   const bills = billing.bills.map((bill) =>
     Object.assign(bill, chargesByKind(linesOf(bill), bill.scm)),
   );

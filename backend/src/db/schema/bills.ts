@@ -1,5 +1,6 @@
 import type { ChargeLine } from '@neeljyot/domain/rates';
 import { BILL_SOURCES } from '@neeljyot/domain/vocabulary';
+import { sql } from 'drizzle-orm';
 import { date, index, integer, jsonb, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, paise, randomId } from '../columns';
@@ -27,6 +28,12 @@ export const bills = pgTable(
     voidedAt: instant(),
     replacedBy: uuid(),
   },
-  (table) => [index().on(table.customerNo, table.periodTo)],
+  (table) => [
+    index().on(table.customerNo, table.periodTo),
+    // So that finding the dues costs no more as an account grows old.
+    index('bills_unpaid')
+      .on(table.customerNo)
+      .where(sql`voided_at is null and paid < total`),
+  ],
 );
 export type BillRow = typeof bills.$inferSelect;

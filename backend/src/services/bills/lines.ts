@@ -6,26 +6,11 @@ import {
   type ChargeLine,
   type Rate,
 } from '@neeljyot/domain/rates';
-import type { Segment } from '@neeljyot/domain/vocabulary';
 
 import type { BillRow } from '../../db/schema/bills';
 import { remembering } from '../tables/remembering';
+import type { Tariff } from './tariff';
 import { plainName, usualCharge, type Meaning } from './usual-charges';
-
-export interface Tariff {
-  segment: Segment;
-  rates: Rate[];
-}
-
-/** The `Tariff` of `accounts a`: every rate that one of its bills could have been made from. */
-export const TARIFF = `json_build_object('segment', a.segment, 'rates', coalesce((
-  select json_agg(r) from (
-    select code, segment, label, label_gu as "labelGu", label_hi as "labelHi", price,
-      effective_from as "effectiveFrom"
-    from rates where code <> 'cng' and (segment is null or segment = a.segment)
-    order by effective_from desc, code
-  ) r
-), '[]'))`;
 
 type Charged = Pick<BillRow, 'lines' | 'scm' | 'periodFrom' | 'periodTo' | 'issuedOn'>;
 

@@ -8,7 +8,8 @@ import { gatheredRead } from '../../db/gather';
 import { BILL_IS_VISIBLE, OLDEST_BILL_FIRST } from '../accounts/sql';
 import { PAYMENT_DAY, PAYMENT_IS_VISIBLE } from '../payments/sql';
 import { notFound } from '../refusal';
-import { lineReader, TARIFF, type Tariff } from './lines';
+import { lineReader } from './lines';
+import { TARIFF_KEY, tariffOf, type TariffKey } from './tariff';
 
 type Serving = Context & Pick<ServerContext, 'publicUrl'>;
 type Stored<Shown> = Omit<Shown, 'status' | 'pdfUrl'>;
@@ -20,24 +21,24 @@ const BILL = `
   b.scm, b.lines, b.total, b.paid,
   case when b.voided_at is null then greatest(b.total - b.paid, 0) else 0 end as due`;
 
-function presenter({ publicUrl }: Serving, tariff: Tariff) {
-  const linesOf = lineReader(tariff);
+async function presenter(ctx: Serving, tariffKey: TariffKey) {
+  const linesOf = lineReader(await tariffOf(ctx, tariffKey));
   // Node 20 takes several times as long to add fields to a spread copy.
   return <Row extends Stored<Bill>>(bill: Row) =>
     Object.assign(bill, {
       lines: linesOf(bill),
       status: billStatus(bill),
-      pdfUrl: publicUrl + getBillPdf.path.replace(':id', bill.id),
+      pdfUrl: ctx.publicUrl + getBillPdf.path.replace(':id', bill.id),
     });
 }
 
 const selectHistory = gatheredRead<
   [customerNo: string, from: IsoDate, to: IsoDate],
-  { tariff: Tariff; bills: Stored<Bill>[] | null }
+  { tariffKey: TariffKey; bills: Stored<Bill>[] | null }
 >(
   ['text', 'date', 'date'],
   `
-  select ${TARIFF} as tariff, (
+  select ${TARIFF_KEY} as "tariffKey", (
     select json_agg(bill) from (
       select ${BILL} from bills b
       where b.customer_no = a.customer_no and b.voided_at is null and ${BILL_IS_VISIBLE}
@@ -55,16 +56,16 @@ export async function billHistory(
 ): Promise<Bill[]> {
   const { from, to } = historySpan(today(ctx), fy);
   const [found] = await selectHistory(ctx, customerNo, from, to);
-  return found?.bills?.map(presenter(ctx, found.tariff)) ?? [];
+  return found?.bills?.map(await presenter(ctx, found.tariffKey)) ?? [];
 }
 
 const selectBill = gatheredRead<
   [id: string, userId: string],
-  { tariff: Tariff; bill: Stored<BillDetail> }
+  { tariffKey: TariffKey; bill: Stored<BillDetail> }
 >(
   ['uuid', 'uuid'],
   `
-  select ${TARIFF} as tariff, to_json(bill) as bill
+  select ${TARIFF_KEY} as "tariffKey", to_json(bill) as bill
   from bills b
   join accounts a using (customer_no)
   join account_links l on l.customer_no = b.customer_no and l.user_id = $2
@@ -95,5 +96,6 @@ const selectBill = gatheredRead<
 export async function viewBill(ctx: Serving, id: string, userId: string): Promise<BillDetail> {
   const [found] = await selectBill(ctx, id, userId);
   if (!found) throw notFound();
-  return presenter(ctx, found.tariff)(found.bill);
+  const present = await presenter(ctx, found.tariffKey);
+  return present(found.bill);
 }

@@ -39,9 +39,10 @@ export async function quickPayDues(
 ) {
   if (!deviceId) throw noDeviceId();
   await spendQuota(ctx, PER_DEVICE, deviceId);
-  await spendQuota(ctx, PER_ADDRESS, address);
-
-  const [found] = await selectDues(ctx, customerNo);
+  const [[found]] = await Promise.all([
+    selectDues(ctx, customerNo),
+    spendQuota(ctx, PER_ADDRESS, address),
+  ]);
   if (!found) throw unknownCustomer();
   const { name, ...dues } = found;
   return { maskedName: maskName(name), ...dues };

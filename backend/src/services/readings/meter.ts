@@ -11,7 +11,7 @@ import {
   LAST_READING,
   UNBILLED_METER_CHANGES,
 } from '../accounts/sql';
-import { TARIFF, type Tariff } from '../bills/lines';
+import { TARIFF_KEY, tariffOf, type Tariff, type TariffKey } from '../bills/tariff';
 import { notFound } from '../refusal';
 
 interface Facts extends BillingState {
@@ -20,7 +20,7 @@ interface Facts extends BillingState {
   changes: (MeterChange & { id: number })[];
   recentBills: (Period & { scm: number })[];
   lastSelfBillId: string | null;
-  tariff: Tariff;
+  tariffKey: TariffKey;
 }
 
 const LIVE_BILLS = 'from bills b where b.customer_no = a.customer_no and b.voided_at is null';
@@ -45,7 +45,7 @@ const selectFacts = gatheredRead<[customerNo: string], Facts>(
       select json_build_object('periodFrom', period_from, 'periodTo', period_to, 'scm', scm)
       ${LIVE_BILLS} and total >= 0 and ${BILL_IS_VISIBLE} order by period_to desc limit 60
     )) as "recentBills",
-    ${TARIFF} as tariff
+    ${TARIFF_KEY} as "tariffKey"
   from accounts a
   left join lateral (
     select case when ${BILL_IS_VISIBLE} then id end as id, issued_on from bills b
@@ -57,12 +57,16 @@ const selectFacts = gatheredRead<[customerNo: string], Facts>(
 );
 
 /** Where an account's meter stands, and all that its next bill is made from, in one snapshot. */
-export async function readMeter(ctx: Context, customerNo: string): Promise<Facts & Meter> {
+export async function readMeter(
+  ctx: Context,
+  customerNo: string,
+): Promise<Facts & Meter & { tariff: Tariff }> {
   const [facts] = await selectFacts(ctx, customerNo);
   if (!facts) throw notFound();
   const { billedReading, billedTo, changes } = facts;
   const isTurnUsed = nextSelfBillOn({ ...facts, billedTo: null }, today(ctx)) !== null;
   return Object.assign(facts, {
+    tariff: await tariffOf(ctx, facts.tariffKey),
     lastReadOn: changes.at(-1)?.changedOn ?? billedTo ?? facts.seedReadingOn,
     carriedScm: carriedUse(billedReading, changes),
     averageScm: averageUse(facts.recentBills, facts),

@@ -7,7 +7,7 @@ import { today, type Context } from '../../context';
 import { gatheredRead } from '../../db/gather';
 import { serviceRequests } from '../../db/schema/requests';
 import { withAccountsLocked } from '../accounts/lock';
-import { TARIFF, type Tariff } from '../bills/lines';
+import { TARIFF_KEY, tariffOf, type TariffKey } from '../bills/tariff';
 import { addTimelineEntry } from '../tracking/timeline';
 import { checkDuesAllow } from './fees';
 import { requestKind } from './kind';
@@ -16,15 +16,16 @@ import { alreadyOpen, dateOutOfReach, feeChanged, notOffered } from './words';
 
 type Wish = RequestOf<typeof createRequest>['body'];
 
-const selectTariff = gatheredRead<[customerNo: string], { tariff: Tariff }>(
+const selectTariffKey = gatheredRead<[customerNo: string], { tariffKey: TariffKey }>(
   ['text'],
-  `select ${TARIFF} as tariff from accounts a where customer_no = $1`,
+  `select ${TARIFF_KEY} as "tariffKey" from accounts a where customer_no = $1`,
 );
 
 export async function feeQuotes(ctx: Context, customerNo: string): Promise<FeeQuote[]> {
-  const [account] = await selectTariff(ctx, customerNo);
+  const [account] = await selectTariffKey(ctx, customerNo);
   if (!account) return [];
-  return REQUEST_TYPES.flatMap((type) => quoteFee(type, account.tariff, today(ctx)) ?? []);
+  const tariff = await tariffOf(ctx, account.tariffKey);
+  return REQUEST_TYPES.flatMap((type) => quoteFee(type, tariff, today(ctx)) ?? []);
 }
 
 async function checkAndQuote(tx: Context, wish: Wish): Promise<FeeQuote> {
