@@ -44,6 +44,7 @@ describe('the server', () => {
     device.server.fault = 401;
     await letTimePass(5 * SECOND);
     expect(screen).toShow(WELCOME);
+    expect(screen).toShow(REFUSALS[401].message);
     expect([files.size, keychain.size]).toEqual([0, 0]);
     expect([...storage.values()].join()).not.toContain(the.account.name);
   });

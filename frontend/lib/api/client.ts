@@ -3,6 +3,7 @@ import type { Contract, RequestOf, ResponseOf } from '@neeljyot/domain/contracts
 import type { AxiosResponse } from 'axios';
 import { t } from 'i18next';
 
+import { showError } from '@/lib/toast';
 import { useConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
 import { endSession, useSession } from '@/stores/session';
@@ -68,7 +69,11 @@ async function send(contract: Contract, { params = {}, query, body, idempotencyK
     throw new ApiError(0, { code: 'session_changed', message: t('common.unexpected') });
   }
   if (!error) return response?.data;
-  if (error.status === 401) endSession();
+  if (error.status === 401) {
+    endSession();
+    // The call may be one that nobody was watching.
+    showError(error.message);
+  }
   throw error;
 }
 
