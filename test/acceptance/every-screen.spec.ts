@@ -67,6 +67,7 @@ for (const { language, width, textSize, runsAxe } of READERS) {
 
     await phone.tap(t('emergency.title'));
     await inspect('The emergency sheet');
+    await expect(phone.button(/0261 0000101/)).toBeInViewport({ ratio: 1 });
     await page.keyboard.press('Escape');
     await expect(phone.dialog()).toBeHidden();
 
@@ -80,6 +81,11 @@ for (const { language, width, textSize, runsAxe } of READERS) {
     for (const screen of screens) {
       await visit(phone, screen);
       await inspect(screen.route);
+    }
+    // The walk ends signed out, where these screens differ.
+    for (const address of ['/settings', '/deletion', '/cng', '/information']) {
+      await visit(phone, { address, asVisitor: false });
+      await inspect(`${address} as a visitor`);
     }
 
     const factory = await givenUser(backend, 'accounts@suryakiran.example');

@@ -12,7 +12,7 @@ export function SearchControls({ search }: { search: ReturnType<typeof useStatio
   const { t } = useWords();
   const count = search.listing.entries.length;
   return (
-    <Stack>
+    <Stack gap="xs">
       <SearchField
         label={t('cng.list.search')}
         value={search.typed}

@@ -8,6 +8,7 @@ import { Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useEmergencyArea, useEmergencyContacts } from '@/hooks/emergency/use-emergency-area';
+import { useLargeText } from '@/hooks/use-line-width';
 import { useWords } from '@/hooks/use-words';
 import { chooseArea } from '@/stores/emergency-area';
 import { closeEmergencySheet, useOverlays } from '@/stores/overlays';
@@ -38,6 +39,7 @@ function SheetContent({ contacts }: { contacts: ReturnType<typeof useEmergencyCo
   const { t } = useWords();
   const { areas, area } = useEmergencyArea(contacts.data);
   const [isChoosing, setChoosing] = useState(false);
+  const isLargeText = useLargeText();
 
   if (isChoosing) {
     const choose = (code: string) => {
@@ -54,19 +56,26 @@ function SheetContent({ contacts }: { contacts: ReturnType<typeof useEmergencyCo
     );
   }
 
+  const calls = [
+    ...(area?.contacts ?? []),
+    ...NATIONAL_NUMBERS.map((phone) => ({
+      id: phone,
+      label: t(`emergency.national.${phone}`),
+      phone,
+    })),
+  ].map(({ id, label, phone }) => <CallCard key={`${id} ${phone}`} label={label} phone={phone} />);
+
   return (
     <>
       <SheetHeader title={t('emergency.title')} />
       <ScrollView key="numbers" contentContainerStyle={styles.content}>
-        <GasSmellSteps />
+        {!isLargeText && <GasSmellSteps />}
         {areas.length > 0 && <AreaLine area={area} onChange={() => setChoosing(true)} />}
         <Stack gap="sm">
-          {area?.contacts.map(({ id, label, phone }) => (
-            <CallCard key={id} label={label} phone={phone} />
-          ))}
-          {NATIONAL_NUMBERS.map((phone) => (
-            <CallCard key={phone} label={t(`emergency.national.${phone}`)} phone={phone} />
-          ))}
+          {calls[0]}
+          {/* In large text the steps fill the screen, and would hide every number. */}
+          {isLargeText && <GasSmellSteps />}
+          {calls.slice(1)}
         </Stack>
         {contacts.data && <SavedAt query={contacts} />}
         {contacts.isLoadingError && (
