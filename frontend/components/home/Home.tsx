@@ -7,9 +7,11 @@ import { LatestNews } from '@/components/information/LatestNews';
 import { OpenPayments } from '@/components/payments/OpenPayments';
 import { Loaded } from '@/components/shell/Loaded';
 import { Screen } from '@/components/shell/Screen';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
+import { RowsCard } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { Message } from '@/components/ui/Message';
+import { LinkRow } from '@/components/ui/Row';
 import { UpdatesBell } from '@/components/updates/UpdatesBell';
 import { useAccounts } from '@/hooks/accounts/use-accounts';
 import { useHomeHeading } from '@/hooks/accounts/use-home-heading';
@@ -42,20 +44,18 @@ function AccountList({ accounts }: { accounts: Account[] }) {
 function OtherErrands() {
   const { t } = useWords();
   return (
-    <ButtonRow>
-      <Button
-        kind="plain"
+    <RowsCard>
+      <LinkRow
         icon="flash-outline"
         label={t('welcome.quickPay.label')}
         onPress={() => router.navigate('/quick-pay')}
       />
-      <Button
-        kind="plain"
+      <LinkRow
         icon="flame-outline"
         label={t('welcome.newConnection.label')}
         onPress={() => router.navigate('/connections')}
       />
-    </ButtonRow>
+    </RowsCard>
   );
 }
 
