@@ -50,5 +50,3 @@ export function dateFormats(language: Language) {
       sameMonth(from, to) ? write(to, 'MMMM y') : spanWithYear(month)(from, to),
   };
 }
-
-export type DateFormats = ReturnType<typeof dateFormats>;

@@ -5,7 +5,7 @@ import { contract } from './route';
 
 export const CODE_RULES = { length: 6, attempts: 3, minutesValid: 5, secondsBetweenSends: 30 };
 
-export const user = z.object({
+const user = z.object({
   id,
   mobile: z.string().nullable(),
   email: z.string().nullable(),

@@ -9,7 +9,7 @@ import { compactDigits } from '../numbers';
 const LONGEST_TYPED_VALUE = 254;
 
 /** A value as people type it. `read` gives its one clean form, or null. */
-export function typed<Value extends string | number>(
+function typed<Value extends string | number>(
   error: FieldError,
   read: (text: string) => Value | null,
 ) {

@@ -1,5 +1,4 @@
 import type { Role } from '@neeljyot/domain/vocabulary';
-import { sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { statement } from '../../db/statement';
@@ -31,9 +30,4 @@ interface AccountRecord {
 export async function roleTowards(ctx: Context, userId: string, record: AccountRecord) {
   const [link] = await selectRole(ctx, userId, record.customerNo, record.createdAt);
   return link?.role ?? null;
-}
-
-/** For lists: only the records of an account that were made since its last sale. */
-export function sinceLastSale(customerNo: string, createdAt: Column): SQL {
-  return sql`${createdAt} >= (select records_from from accounts where customer_no = ${customerNo})`;
 }
