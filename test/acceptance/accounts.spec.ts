@@ -78,3 +78,18 @@ test('a pasted code fills six cells with its zero, and a wrong one says what is 
   await expect(phone.text('That code is wrong. You have 2 tries left.')).toBeVisible();
   await expect(phone.toast()).toContainText('2 tries left');
 });
+
+test('the Dashboard shows the latest bill even while an older one is unpaid', async ({
+  phone,
+  backend,
+}) => {
+  const { account, bill, owner } = await given.givenHousehold(backend);
+  const autumn = { periodFrom: '2026-09-01', periodTo: '2026-10-31', issuedOn: '2026-11-03' };
+  await given.givenBill(backend, account, { ...autumn, total: 50_000 });
+  await given.givenCounterPayment(backend, account, { amount: bill.total, billId: bill.id });
+  await phone.launch({ as: owner, at: `/accounts/${account.customerNo}` });
+
+  await expect(phone.button('Pay ₹500.00')).toBeVisible();
+  await phone.tap(/^Nov – Dec 2026.*Paid$/);
+  await expect(phone.heading('Bill for Nov – Dec')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import type { Bill } from '@neeljyot/domain/contracts/bills';
+import { billStatus } from '@neeljyot/domain/bills';
 import type { BillAtAGlance } from '@neeljyot/domain/contracts/accounts';
 import type { PaymentSummary } from '@neeljyot/domain/contracts/payments';
 import { formatMoney, type Paise } from '@neeljyot/domain/money';
@@ -53,21 +53,22 @@ function Entry({ icon, title, amount, detail, pill, href }: EntryProps) {
   );
 }
 
-export function BillRow({ bill }: { bill: BillAtAGlance & Pick<Bill, 'customerNo' | 'status'> }) {
+export function BillRow({ bill }: { bill: BillAtAGlance & { customerNo: string } }) {
   const { t, dates } = useWords();
-  const { status, periodFrom, periodTo } = bill;
+  const { periodFrom, periodTo, total, due } = bill;
+  const status = billStatus({ total, paid: total - due });
   const detail = {
     unpaid: t('bills.dueBy', { date: dates.date(bill.dueDate) }),
-    part: t('history.stillDue', { amount: formatMoney(bill.due) }),
+    part: t('history.stillDue', { amount: formatMoney(due) }),
     paid: t('common.scm', { amount: formatNumber(bill.scm) }),
   }[status];
   return (
     <Entry
       icon="document-text-outline"
       title={dates.monthsWithYear(periodFrom, periodTo)}
-      amount={bill.total}
+      amount={total}
       detail={detail}
-      pill={<BillPill bill={bill} />}
+      pill={<BillPill bill={{ ...bill, status }} />}
       href={`/accounts/${bill.customerNo}/bills/${bill.id}`}
     />
   );

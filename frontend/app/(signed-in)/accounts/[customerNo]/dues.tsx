@@ -1,4 +1,3 @@
-import { billStatus } from '@neeljyot/domain/bills';
 import type { Account } from '@neeljyot/domain/contracts/accounts';
 import { formatMoney } from '@neeljyot/domain/money';
 import { sum } from '@neeljyot/domain/numbers';
@@ -53,10 +52,7 @@ export default function DuesScreen() {
             footer={outstanding > 0 && <PayButton account={account} />}
             items={unpaidBills}
             keyOf={({ id }) => id}
-            renderItem={(bill) => {
-              const status = billStatus({ total: bill.total, paid: bill.total - bill.due });
-              return <BillRow bill={{ ...bill, customerNo, status }} />;
-            }}
+            renderItem={(bill) => <BillRow bill={{ ...bill, customerNo }} />}
           >
             <SavedAt query={accounts} />
             {outstanding > 0 ? <AmountDue account={account} /> : <NothingToPay isPending={false} />}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { AccountScreen } from '@/components/accounts/AccountScreen';
 import { AccountTiles } from '@/components/accounts/AccountTiles';
 import { DuesPanel } from '@/components/accounts/DuesPanel';
+import { LatestBill } from '@/components/accounts/LatestBill';
 import { UnlinkCard } from '@/components/accounts/UnlinkCard';
 import { ConsumptionCard } from '@/components/consumption/ConsumptionCard';
 import { OpenRequests } from '@/components/requests/OpenRequests';
@@ -38,6 +39,7 @@ export default function DashboardScreen() {
         >
           <SavedAt query={accounts} />
           <DuesPanel account={account} />
+          <LatestBill account={account} />
           <OpenRequests account={account} />
           <ConsumptionCard account={account} />
           <AccountTiles account={account} />
