@@ -1,11 +1,5 @@
 import { sum } from '@neeljyot/domain/numbers';
-import {
-  percentLine,
-  rateInForce,
-  unitLine,
-  type ChargeLine,
-  type Rate,
-} from '@neeljyot/domain/rates';
+import { percentLine, rateInForce, unitLine, type ChargeLine } from '@neeljyot/domain/rates';
 
 import type { BillRow } from '../../db/schema/bills';
 import { remembering } from '../tables/remembering';
