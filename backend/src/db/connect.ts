@@ -28,7 +28,7 @@ const timeLimits = (longestQuery: number): pg.PoolConfig => ({
   idle_in_transaction_session_timeout: 30 * SECOND,
 });
 
-// On large tables PostgreSQL would spend a second compiling a query that then runs in no time.
+// On large tables PostgreSQL would stop to compile queries that go on to read only a few rows.
 const turnOffJit = (client: pg.ClientBase): unknown => client.query('set jit = off');
 
 export function connect(url: string, connections = 10, longestQuery?: number) {
