@@ -7,6 +7,7 @@ import { create } from 'zustand';
 
 import { FirstLook } from '@/components/home/FirstLook';
 import { AppShell } from '@/components/shell/AppShell';
+import { Dispensable } from '@/components/shell/Dispensable';
 import { ServicesContext } from '@/hooks/use-services';
 import type { Services } from '@/lib/ports';
 import { queryClient } from '@/lib/query/client';
@@ -16,9 +17,14 @@ import { routes } from '@/routes';
 const useLaunch = create(() => ({ cover: null as ReactNode, isReady: false }));
 
 async function showDues(accounts: Account[]) {
-  await new Promise<void>((resolve) =>
-    useLaunch.setState({ cover: <FirstLook accounts={accounts} onDrawn={resolve} /> }),
-  );
+  await new Promise<void>((goOn) => {
+    const cover = (
+      <Dispensable onLeftOut={goOn}>
+        <FirstLook accounts={accounts} onDrawn={goOn} />
+      </Dispensable>
+    );
+    useLaunch.setState({ cover });
+  });
   SplashScreen.hide();
 }
 

@@ -48,6 +48,25 @@ test('a link into the app opens without a look at the saved dues', async ({ back
   await expect(phone.heading('Quick Pay')).toBeVisible();
 });
 
+test('dues that cannot be drawn still leave the emergency numbers in reach', async ({
+  backend,
+  phone,
+}) => {
+  const { owner } = await givenHousehold(backend);
+  await launchOnce(phone, { as: owner });
+  await phone.page.addInitScript(() => {
+    const { split } = String.prototype;
+    String.prototype.split = function (...how) {
+      if (this.includes('₹')) throw new Error('An amount cannot be drawn');
+      return split.apply(this, how);
+    };
+  });
+  await phone.restart();
+  await expect(phone.button('Retry')).toBeVisible();
+  await phone.tap('Emergency numbers');
+  await expect(phone.dialog()).toContainText('112');
+});
+
 test.describe('on a phone set to Hindi', () => {
   test.use({ locale: 'hi-IN' });
 

@@ -12,7 +12,7 @@ import { useHomeHeading } from '@/hooks/accounts/use-home-heading';
 const CARDS_IN_SIGHT = 4;
 
 /**
- * The top of Home, drawn from the saved dues before the router starts, which takes as long again.
+ * The top of Home, drawn from the saved dues before the router, which is slow to start.
  * Nothing in it may need the router. It is only a picture: Home takes its place, pixel for pixel.
  */
 export function FirstLook({ accounts, onDrawn }: { accounts: Account[]; onDrawn: () => void }) {
