@@ -39,6 +39,8 @@ async function main() {
       env: {
         ...process.env,
         ...EXPO_ENV,
+        // Otherwise the first PDF waits for its viewer to be compiled.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_PUBLIC_API_URL: server.apiUrl,
         EXPO_PUBLIC_DESK_URL: server.deskUrl,
       },

@@ -1,7 +1,7 @@
 import { systemClock, type ServerContext } from '@neeljyot/backend/context';
 import { connect } from '@neeljyot/backend/db/connect';
 import { migrate } from '@neeljyot/backend/db/migrate';
-import { startWorker } from '@neeljyot/backend/jobs/worker';
+import { drainQueue, startWorker } from '@neeljyot/backend/jobs/worker';
 import { createLog } from '@neeljyot/backend/log';
 import { fastify } from 'fastify';
 
@@ -33,7 +33,9 @@ export async function startDevServer(ports: { api: number; desk: number }) {
     publicUrl: apiUrl,
     log: createLog('warn'),
   };
-  await seedIfEmpty(ctx);
+  // The sample history's messages were sent long ago, so nobody is shown them.
+  const unread = new Outbox();
+  if (await seedIfEmpty(ctx)) await drainQueue({ ...ctx, mailer: unread, sms: unread }, pool);
 
   const api = await buildBrowserApi(ctx);
   const desk = fastify({ forceCloseConnections: true });

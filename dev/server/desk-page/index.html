@@ -7,7 +7,7 @@
   <link rel="stylesheet" href="desk.css" />
   <main>
     <h1>Dev desk</h1>
-    <p>It plays the SMS operator, the bank and the office. Click a number to copy it.</p>
+    <p>It plays the carrier, the bank and the office. Click a number to copy it.</p>
     <section>
       <h2>Codes and messages</h2>
       <ul id="messages" data-empty="Ask for a code in the app, and it arrives here."></ul>
