@@ -9,18 +9,20 @@ const bars = (phone: Phone) => phone.role('img', /20\d\d: /);
 const row = (phone: Phone, label: string) => phone.text(label).locator('../..');
 const plot = (phone: Phone) => phone.role('slider', 'Billing period');
 const chart = (phone: Phone) => plot(phone).locator('../../..');
+const drawnBars = (phone: Phone) => chart(phone).locator('svg > g:first-child > path');
 
 /** The plot is one control that lies over the bars, and takes the tap that is aimed at one. */
-const tapBar = (phone: Phone, name: RegExp) => phone.role('img', name).click({ force: true });
+async function tapBar(phone: Phone, name: RegExp) {
+  await expect(drawnBars(phone).first()).toBeAttached();
+  await phone.role('img', name).click({ force: true });
+}
 
 /** Each drawn bar's height, as a percentage of the last one's. */
 const drawnHeights = (phone: Phone) =>
-  chart(phone)
-    .locator('svg > g:first-child > path')
-    .evaluateAll((paths) => {
-      const heights = paths.map((path) => path.getBBox().height);
-      return heights.map((height) => Math.round((100 * height) / heights.at(-1)));
-    });
+  drawnBars(phone).evaluateAll((paths) => {
+    const heights = paths.map((path) => path.getBBox().height);
+    return heights.map((height) => Math.round((100 * height) / heights.at(-1)));
+  });
 
 test('the chart shows the bills in both units, and leads to each', async ({ phone, backend }) => {
   const account = await givenAccount(backend);
