@@ -37,7 +37,7 @@ async function payFee(ctx: Context, userId: string, { id, fee }: ServiceRequest)
   const payment = await beginPayment(
     server,
     { customerNo, serviceRequestId: id, amount: fee },
-    { userId, deviceId: undefined, language: 'en' },
+    { userId, deviceId: undefined, address: '127.0.0.1', language: 'en' },
     (create) => create(server),
   );
   for (const providerRef of gateway.charges.keys())
