@@ -1,9 +1,11 @@
+import { indianDateSql } from '../../db/indian-date';
+
 // Conditions that several statements share. They expect `accounts a` and, for bills, `bills b`.
 
 /** A bill that the account's present users may see: made since the last sale, for days since it. */
 export const BILL_IS_VISIBLE = `
   b.created_at >= a.records_from
-  and b.period_to >= (a.records_from at time zone interval '+05:30')::date`;
+  and b.period_to >= ${indianDateSql('a.records_from')}`;
 
 /** A fee or a credit note must fill in the readings too, with zeros or with any one figure. */
 const READ_THE_METER = `

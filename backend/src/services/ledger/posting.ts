@@ -1,6 +1,7 @@
 import { indianDate } from '@neeljyot/domain/dates';
 
 import type { Context } from '../../context';
+import { indianDateSql } from '../../db/indian-date';
 import { batchStatement, statement } from '../../db/statement';
 import { spendCredit } from './spending';
 
@@ -47,7 +48,7 @@ const appendBills = batchStatement<[ids: readonly string[], now: Date], Touched>
 const appendPayments = batchStatement<[ids: readonly string[], now: Date], Touched>(`
   with source as (
     select id, 'payment' as kind, customer_no, -amount as amount,
-      (paid_at at time zone interval '+05:30')::date as effective_on,
+      ${indianDateSql('paid_at')} as effective_on,
       (select coalesce(replaced_by, id) from bills where id = bill_id) as named_bill_id,
       paid_at as received_at
     from payments where id = any($1::uuid[]) and status = 'success' and service_request_id is null

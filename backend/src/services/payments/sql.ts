@@ -1,14 +1,15 @@
+import { indianDateSql } from '../../db/indian-date';
 import { PAGE_LIFE } from './verdict';
 
 // Conditions that several statements share. They expect `payments p` and its account, `accounts a`.
 
 /** The Indian date on which it was paid or, failing that, started. */
-export const PAYMENT_DAY = `(coalesce(p.paid_at, p.created_at) at time zone interval '+05:30')::date`;
+export const PAYMENT_DAY = indianDateSql('coalesce(p.paid_at, p.created_at)');
 
 /** Since the last sale. A counter payment from before it may have been imported after it. */
 export const PAYMENT_IS_VISIBLE = `
   p.created_at >= a.records_from
-  and ${PAYMENT_DAY} >= (a.records_from at time zone interval '+05:30')::date`;
+  and ${PAYMENT_DAY} >= ${indianDateSql('a.records_from')}`;
 
 /**
  * Its page is unused and still worth using, at the time in the parameter `now`. Once other money
